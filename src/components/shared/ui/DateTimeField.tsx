@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { makeStyles } from '@/hooks/useTheme';
+import { space } from '@/theme';
+import { DateTimeInput, type DateTimeInputProps } from './DateTimeInput';
+import { Field } from './Field';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { fieldSurface } from './surfaces';
+import { Text } from './Text';
+
+export type DateTimeFieldProps = Omit<DateTimeInputProps, 'children'> & { hint?: string; error?: string };
+
+/** The frame behind DateField and TimeField. */
+export function DateTimeField({ hint, error, ...input }: DateTimeFieldProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { label, mode, value, onClear } = input;
+  return (
+    <Field label={label} hideLabel hint={hint} error={error}>
+      <View style={[styles.frame, Boolean(error) && styles.invalid]}>
+        <DateTimeInput {...input}>
+          <Row style={styles.label}>
+            <Icon name={mode === 'date' ? 'calendar-outline' : 'time-outline'} />
+            <Text style={styles.words}>{label}</Text>
+          </Row>
+        </DateTimeInput>
+        {onClear && value ? (
+          <IconButton
+            tier="ghost"
+            icon="close-circle-outline"
+            label={t('common.clearField', { label })}
+            onPress={onClear}
+            style={styles.clear}
+          />
+        ) : null}
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = makeStyles((theme) => ({
+  frame: { ...fieldSurface(theme), flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.md },
+  invalid: { borderColor: theme.colors.danger },
+  label: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
+  words: { flexShrink: 1 },
+  clear: { marginRight: -space.sm },
+}));

@@ -1,0 +1,64 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { makeStyles, useTheme } from '@/hooks/useTheme';
+import { radius, space } from '@/theme';
+import { Text } from './Text';
+
+type Props = { label: string; title: string; detail?: string; right?: ReactNode; children?: ReactNode };
+
+export function HeaderCard({ label, title, detail, right, children }: Props) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <LinearGradient
+      colors={[colors.accentWash, colors.card]}
+      locations={[0, 0.7]}
+      start={[0, 0]}
+      end={[1, 1]}
+      style={styles.card}
+    >
+      <View style={styles.ribbon} />
+      <View style={styles.top}>
+        <View style={styles.words}>
+          <Text variant="eyebrow" color="accent">
+            {label}
+          </Text>
+          <Text variant="title">{title}</Text>
+        </View>
+        {right ? <View style={styles.right}>{right}</View> : null}
+      </View>
+      {detail ? (
+        <Text variant="detail" style={styles.detail}>
+          {detail}
+        </Text>
+      ) : null}
+      {children}
+    </LinearGradient>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: {
+    gap: space.xs,
+    paddingVertical: space.md,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: colors.accentLine,
+  },
+  ribbon: {
+    position: 'absolute',
+    left: 0,
+    top: space.lg,
+    bottom: space.lg,
+    width: 3,
+    borderTopRightRadius: 3,
+    borderBottomRightRadius: 3,
+    backgroundColor: colors.accent,
+  },
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  words: { flexGrow: 1, flexShrink: 1, gap: 3 },
+  right: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: space.sm },
+  detail: { marginTop: -4 },
+}));

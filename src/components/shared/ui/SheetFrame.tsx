@@ -1,0 +1,131 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { BackHandler, Keyboard, View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles, ThemeContext, useTheme } from '@/hooks/useTheme';
+import { maxWidth, radius, space, target } from '@/theme';
+import { InSheetContext, useSheetLayer } from './layers';
+
+export type SheetFrameProps = {
+  title: string;
+  onClose: () => void;
+  header: ReactNode;
+  footer: ReactNode;
+  children: ReactNode;
+};
+
+export function SheetFrame({ title, onClose, header, footer, children }: SheetFrameProps) {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const sheet = useRef<BottomSheetModal>(null);
+  const topmost = useSheetLayer();
+  const [swipes, setSwipes] = useState(0);
+  const close = useEffectEvent(onClose);
+
+  // Runs again after a swipe, which brings the sheet back if its owner chose to keep it open.
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheet.current?.present();
+  }, [swipes]);
+
+  useLayoutEffect(() => {
+    const modal = sheet.current;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      close();
+      return true;
+    });
+    return () => {
+      back.remove();
+      modal?.dismiss();
+    };
+  }, []);
+
+  function onDismiss() {
+    // Also called once the sheet has slid away after its owner closed it.
+    if (!sheet.current) return;
+    onClose();
+    setSwipes((count) => count + 1);
+  }
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      onDismiss={onDismiss}
+      stackBehavior="push"
+      topInset={insets.top + target.regular}
+      keyboardBlurBehavior="restore"
+      enableBlurKeyboardOnGesture
+      accessible={false}
+      accessibilityLabel={null}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      style={{ marginHorizontal: Math.max(0, (width - maxWidth.narrow) / 2) }}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <ThemeContext value={theme}>
+          <InSheetContext value>
+            <View
+              role="dialog"
+              aria-label={title}
+              aria-hidden={!topmost}
+              onAccessibilityEscape={onClose}
+              style={{ paddingBottom: insets.bottom }}
+            >
+              {header}
+              {children}
+              {footer}
+            </View>
+          </InSheetContext>
+        </ThemeContext>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+// The library's own three announce themselves to screen readers, in English.
+function Backdrop({ style, ...rest }: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...rest}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[style, useStyles().scrim]}
+    />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle() {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  scrim: { backgroundColor: colors.scrim },
+  background: {
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    backgroundColor: colors.card,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: space.sm,
+    borderRadius: radius.pill,
+    backgroundColor: colors.line,
+  },
+}));

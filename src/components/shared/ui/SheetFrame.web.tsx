@@ -1,0 +1,65 @@
+import { Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from '@/hooks/useTheme';
+import { useWide } from '@/hooks/useWide';
+import { maxWidth, radius, space } from '@/theme';
+import { ConfettiHost } from './Confetti';
+import { useSheetLayer } from './layers';
+import { MotionView, useMotion } from './motion';
+import type { SheetFrameProps } from './SheetFrame';
+import { ToastHost } from './ToastHost';
+
+const ROOM_FOR_TOAST = 72;
+
+export function SheetFrame({ title, onClose, header, footer, children }: SheetFrameProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const wide = useWide();
+  const rise = useMotion('rise');
+  const topmost = useSheetLayer();
+  return (
+    <Modal transparent aria-label={title} onRequestClose={onClose}>
+      <View style={[styles.scrim, wide && styles.centered]}>
+        {/* A plain element, so that the focus trap passes over it. Keyboards have Escape. */}
+        <div onClick={() => onClose()} style={{ position: 'absolute', inset: 0 }} />
+        <MotionView style={[styles.panel, wide ? styles.floating : { paddingBottom: insets.bottom }, rise]}>
+          {header}
+          <ScrollView tabIndex={0} style={styles.scroller}>
+            {children}
+          </ScrollView>
+          {footer}
+        </MotionView>
+      </View>
+      {topmost ? (
+        <>
+          <ConfettiHost />
+          <ToastHost />
+        </>
+      ) : null}
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles(({ colors, shadows }) => ({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingTop: ROOM_FOR_TOAST,
+    backgroundColor: colors.scrim,
+  },
+  centered: { justifyContent: 'center', paddingBottom: ROOM_FOR_TOAST },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: maxWidth.narrow,
+    paddingTop: space.lg,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    overflow: 'hidden',
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+  floating: { borderRadius: radius.xl },
+  scroller: { outlineOffset: -2 },
+}));
