@@ -29,3 +29,6 @@ export const isPaused = ({ pauses }: Pick<Calendar, 'pauses'>, childId: string, 
 /** An unclosed past day so long after the last sync that nothing was due on it. */
 export const isBreak = ({ lastSyncDay, today }: Calendar, day: Day) =>
   day < today && daysBetween(lastSyncDay, day) >= LIMITS.unsyncedDays;
+
+/** Single days are planned no further ahead than a pause may last. */
+export const isTooFarAhead = ({ today }: Calendar, day: Day) => daysBetween(today, day) > LIMITS.pauseDays;

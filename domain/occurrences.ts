@@ -80,6 +80,14 @@ export function reckonDay(date: Day, tasks: Task[], known: Occurrence[], calenda
   return [...rows.values()].map((row) => settle(row, calendar));
 }
 
+/** One task's stored rows as they stand now, without the rows that are only computed. */
+export function reckonStored(task: Task | undefined, stored: Occurrence[], calendar: Calendar) {
+  const ids = new Set(stored.map((row) => row.id));
+  return [...new Set(stored.map((row) => row.date))]
+    .flatMap((date) => reckonDay(date, task ? [task] : [], stored, calendar))
+    .filter((row) => ids.has(row.id));
+}
+
 export type ShownOccurrence = Occurrence & { status: Exclude<OccurrenceStatus, 'void'> };
 
 export const isShown = (row: Occurrence): row is ShownOccurrence => row.status !== 'void';

@@ -42,6 +42,11 @@ export function fallsOn(schedule: Schedule, day: Day): boolean {
   }
 }
 
+export const lastDayOf = ({ repeat, date, endDate }: Schedule) => (repeat === 'once' ? date : endDate);
+
+/** A one-off's day, or a repeating task's end, lies before this day. */
+export const isOver = (schedule: Schedule, day: Day) => (lastDayOf(schedule) ?? day) < day;
+
 /** How many of the schedule's dates came before this one. */
 function datesBefore(schedule: Schedule, day: Day): number {
   const { startDate, interval, weekdays } = schedule;

@@ -1,4 +1,4 @@
-import { dayOfMonth, lengthOfMonth, monthOf, monthsBetween, type Day, type Month } from './days';
+import { addDays, dayOfMonth, lengthOfMonth, monthOf, monthsBetween, type Day, type Month } from './days';
 import type { Habit, Occurrence, OccurrenceStatus, Summary } from './model/tasks';
 
 const LETTERS = {
@@ -27,6 +27,8 @@ const NO_HABIT: Habit = { streak: 0, best: 0, strength: 0, done: 0 };
 
 export const summaryId = (childId: string, month: Month) => `${childId}_${month}`;
 
+const breaksRun = (letter: string) => letter === LETTERS.missed || letter === LETTERS.rejected;
+
 /** Only approvals, misses and rejections count: a waiting report or an excused day changes nothing. */
 function advance({ streak, best, strength, done }: Habit, marks: string): Habit {
   for (const letter of marks) {
@@ -35,7 +37,7 @@ function advance({ streak, best, strength, done }: Habit, marks: string): Habit 
       done += 1;
       best = Math.max(best, streak);
       strength += (1 - strength) * STRENGTH_STEP;
-    } else if (letter === LETTERS.missed || letter === LETTERS.rejected) {
+    } else if (breaksRun(letter)) {
       streak = 0;
       strength -= strength * STRENGTH_STEP;
     }
@@ -121,6 +123,31 @@ export function habitOn(summaries: Summary[], taskId: string, day: Day): Habit {
     latest?.carried[taskId] ?? NO_HABIT,
     latest?.month === monthOf(day) ? line.slice(0, counted) : line,
   );
+}
+
+/**
+ * The approvals in a row just before and just after a day, whatever became of the day itself, and the days
+ * from and to which nothing else is known to break that run.
+ */
+export function runAround(summaries: Summary[], taskId: string, day: Day) {
+  const month = monthOf(day);
+  const latest = summaries.findLast((summary) => summary.month <= month);
+  const carried = (latest?.month === month ? latest.carried : carryInto(month, latest))[taskId]?.streak ?? 0;
+  const run = { before: carried, after: 0, from: addDays(`${month}-01`, -carried), to: day };
+
+  for (const summary of summaries.filter((later) => later.month >= month)) {
+    for (const [index, letter] of [...(summary.marks[taskId] ?? '')].entries()) {
+      const date = `${summary.month}-${String(index + 1).padStart(2, '0')}`;
+      if (date < day) {
+        if (breaksRun(letter)) Object.assign(run, { before: 0, from: date });
+        if (letter === LETTERS.approved) run.before += 1;
+      } else if (date > day) {
+        if (breaksRun(letter)) return run;
+        if (letter === LETTERS.approved) Object.assign(run, { after: run.after + 1, to: date });
+      }
+    }
+  }
+  return run;
 }
 
 export interface Rate {

@@ -61,6 +61,7 @@ export const activityCommands = {
   excuse: command('parent', { ...occurrenceKey, revision, excused: z.boolean() }, [
     'taskGone',
     'childGone',
+    'futureDay',
     'notDue',
     'changed',
   ]),

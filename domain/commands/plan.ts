@@ -47,6 +47,7 @@ export const planCommands = {
     'taskGone',
     'childGone',
     'pastDay',
+    'futureDay',
     'notDue',
     'taken',
     'changed',
