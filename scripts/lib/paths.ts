@@ -1,0 +1,3 @@
+import path from 'node:path';
+
+export const fromRoot = (...parts: string[]) => path.resolve(import.meta.dirname, '../..', ...parts);

@@ -1,0 +1,46 @@
+import type { BrowserContext } from '@playwright/test';
+import { CLOCK_OFFSET_HEADER, PORTS } from '../../../dev/localServices';
+
+/** One time for a test's devices and for the functions they call. It keeps ticking after a move. */
+export class SharedClock {
+  private offset = 0;
+  private contexts = new Set<BrowserContext>();
+
+  now() {
+    return Date.now() + this.offset;
+  }
+
+  /** For calls that a test sends to the functions itself. */
+  headers() {
+    return { [CLOCK_OFFSET_HEADER]: String(this.offset) };
+  }
+
+  async attach(context: BrowserContext) {
+    this.contexts.add(context);
+    context.on('close', () => this.contexts.delete(context));
+    await context.clock.install({ time: this.now() });
+    await context.route(
+      (url) => url.port === String(PORTS.functions),
+      (route) => route.fallback({ headers: { ...route.request().headers(), ...this.headers() } }),
+    );
+  }
+
+  /** Jumps ahead like a device waking from sleep: each timer that fell due fires once. */
+  async advance(milliseconds: number) {
+    if (milliseconds < 0) throw new Error('The clock only moves forward: the rules compare with real time.');
+    this.offset += milliseconds;
+    await Promise.all([...this.contexts].map((context) => jump(context, milliseconds, this.now())));
+  }
+
+  advanceTo(time: Date | number) {
+    return this.advance(Number(time) - this.now());
+  }
+}
+
+/** Playwright fast-forwards by a 32-bit number of milliseconds, under 25 days. */
+const LONGEST_JUMP = 2 ** 31 - 1;
+
+async function jump({ clock }: BrowserContext, milliseconds: number, target: number) {
+  if (milliseconds > LONGEST_JUMP) await clock.setSystemTime(target - LONGEST_JUMP);
+  await clock.fastForward(Math.min(milliseconds, LONGEST_JUMP));
+}

@@ -1,0 +1,33 @@
+import path from 'node:path';
+import { defineConfig } from 'vitest/config';
+import { ADMIN_ENV } from './dev/localServices';
+
+const folder = (name: string) => path.resolve(import.meta.dirname, name);
+
+export default defineConfig({
+  resolve: {
+    alias: { '@': folder('src'), '@domain': folder('domain'), '@functions': folder('functions/src') },
+  },
+  test: {
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'unit',
+          include: ['{domain,src,functions/src,dev,scripts}/**/*.test.ts'],
+          testTimeout: 30_000,
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'emulated',
+          include: ['test/{rules,functions,soak}/**/*.test.ts'],
+          env: ADMIN_ENV,
+          testTimeout: 90_000,
+          hookTimeout: 90_000,
+        },
+      },
+    ],
+  },
+});
