@@ -4,6 +4,8 @@ import type { Instant } from '../days';
 export interface Account {
   id: string;
   familyId: string | null;
+  /** Set once its removal has begun. It can then start nothing new. */
+  closing?: true;
 }
 
 export const DEVICE_ROLES = ['shared', 'child', 'parent'] as const;
