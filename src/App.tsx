@@ -1,0 +1,21 @@
+import '@/i18n/i18n';
+
+import { ExpoRoot } from 'expo-router';
+import { useState } from 'react';
+
+import { routes } from '@/config/routes';
+import { ClientContext } from '@/hooks/useClient';
+import { useLaunch } from '@/hooks/useLaunch';
+import { expoPlatform } from '@/services/expoPlatform';
+import type { Services } from '@/services/services';
+import { createClient } from '@/stores/client';
+
+export function App({ services }: { services: Services }) {
+  const [client] = useState(() => createClient(services, expoPlatform));
+  if (!useLaunch(client)) return null;
+  return (
+    <ClientContext value={client}>
+      <ExpoRoot context={routes} />
+    </ClientContext>
+  );
+}

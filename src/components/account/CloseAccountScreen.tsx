@@ -1,0 +1,3 @@
+export function CloseAccountScreen() {
+  return null;
+}

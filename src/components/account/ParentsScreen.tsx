@@ -1,0 +1,3 @@
+export function ParentsScreen() {
+  return null;
+}

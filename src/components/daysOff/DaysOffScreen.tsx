@@ -1,0 +1,3 @@
+export function DaysOffScreen() {
+  return null;
+}

@@ -1,0 +1,32 @@
+// Everything a relaunch can do without. One chunk rather than many, because the bundler moves whatever
+// two chunks share into the first download.
+export { ChangePinScreen } from '@/components/account/ChangePinScreen';
+export { CloseAccountScreen } from '@/components/account/CloseAccountScreen';
+export { DevicesScreen } from '@/components/account/DevicesScreen';
+export { ForgotPinScreen } from '@/components/account/ForgotPinScreen';
+export { ParentsScreen } from '@/components/account/ParentsScreen';
+export { PrivacyScreen } from '@/components/account/PrivacyScreen';
+export { RedeemScreen } from '@/components/account/RedeemScreen';
+export { TransferScreen } from '@/components/account/TransferScreen';
+export { ApprovalsScreen } from '@/components/approvals/ApprovalsScreen';
+export { CodeScreen } from '@/components/auth/CodeScreen';
+export { WelcomeScreen } from '@/components/auth/WelcomeScreen';
+export { ChildEditorScreen } from '@/components/children/ChildEditorScreen';
+export { DashboardScreen } from '@/components/dashboard/DashboardScreen';
+export { DaysOffScreen } from '@/components/daysOff/DaysOffScreen';
+export { ExportsScreen } from '@/components/exports/ExportsScreen';
+export { HabitsScreen } from '@/components/habits/HabitsScreen';
+export { HistoryScreen } from '@/components/history/HistoryScreen';
+export { NotificationSettingsScreen } from '@/components/notifications/NotificationSettingsScreen';
+export { NotificationWatcher } from '@/components/notifications/NotificationWatcher';
+export { PinScreen } from '@/components/pin/PinScreen';
+export { PlanScreen } from '@/components/plan/PlanScreen';
+export { ProudScreen } from '@/components/proud/ProudScreen';
+export { RewardEditorScreen } from '@/components/rewardEditor/RewardEditorScreen';
+export { RewardsScreen } from '@/components/rewards/RewardsScreen';
+export { AppearanceScreen } from '@/components/settings/AppearanceScreen';
+export { FamilySettingsScreen } from '@/components/settings/FamilySettingsScreen';
+export { SettingsScreen } from '@/components/settings/SettingsScreen';
+export { SetupScreen } from '@/components/setup/SetupScreen';
+export { StartersScreen } from '@/components/starters/StartersScreen';
+export { TaskEditorScreen } from '@/components/taskEditor/TaskEditorScreen';

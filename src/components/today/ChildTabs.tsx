@@ -1,0 +1,3 @@
+export function ChildTabs() {
+  return null;
+}

@@ -1,0 +1,47 @@
+import { QueryClient, useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import type { CollectionName, Collections, Query } from '@domain/model/collections';
+
+import { useClient, useClientState } from './useClient';
+import { useLiveList } from './useLiveList';
+
+/** An ordered query, fetched `limit` rows at a time, and again when a new row tops it. */
+export function usePagedList<C extends CollectionName>(query: Query<C>) {
+  const { server } = useClient();
+  const canFetch = useClientState((state) => !state.offline && state.identity !== null);
+  // The cache lives and dies with the screen, so none of it outlasts a sign-out.
+  const [cache] = useState(() => new QueryClient());
+
+  const { data, isError, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery(
+    {
+      queryKey: [query],
+      async queryFn({ pageParam }) {
+        const outcome = await server.read(query, pageParam.after);
+        if (!outcome.ok) throw new Error(outcome.refused.reason);
+        return outcome.result;
+      },
+      initialPageParam: {} as { after?: Collections[C] },
+      getNextPageParam: (page) => (page.length === query.limit ? { after: page.at(-1) } : undefined),
+      enabled: canFetch,
+      networkMode: 'always',
+      retry: false,
+    },
+    cache,
+  );
+
+  const newest = useLiveList({ ...query, limit: 1 });
+  const isBehind = Boolean(newest && data && newest[0]?.id !== data.pages[0]?.[0]?.id);
+  useEffect(() => {
+    if (isBehind) void refetch();
+  }, [isBehind, newest, refetch]);
+
+  return {
+    /** Undefined until the first page has come. */
+    rows: data?.pages.flatMap((page) => page),
+    failed: isError,
+    hasMore: hasNextPage,
+    loadMore: () => void (canFetch && hasNextPage && !isFetching && fetchNextPage()),
+    retry: () => void refetch(),
+  };
+}

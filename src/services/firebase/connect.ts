@@ -1,0 +1,56 @@
+import { deleteApp, initializeApp } from 'firebase/app';
+import { initializeAuth, type Auth } from 'firebase/auth';
+import { getFirestore, type Firestore } from 'firebase/firestore';
+import { getFunctions, httpsCallable, type Functions } from 'firebase/functions';
+
+import type { FirebaseSettings } from '@/config/settings';
+import type { AccessOf, CommandName, Envelope, Reply } from '@domain/commands/catalog';
+
+import type { Backend } from '../backend';
+import { firestoreDocuments } from './documents';
+import { firebaseIdentity } from './identity';
+import { keptSignIn } from './keptSignIn';
+
+export interface FirebaseSdk {
+  auth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+}
+
+// The type holds this to the declarations without loading their schemas.
+const FOR_VISITORS: { [Name in CommandName as AccessOf<Name> extends 'visitor' ? Name : never]: true } = {
+  requestCode: true,
+  verifyCode: true,
+};
+
+/** `prepare` and `tokenUrl` let an entry point aim the SDK at other servers. */
+export function connectFirebase(
+  { region, ...options }: FirebaseSettings,
+  prepare?: (sdk: FirebaseSdk) => void,
+  tokenUrl = 'https://securetoken.googleapis.com/v1/token',
+): Backend {
+  function open() {
+    const app = initializeApp(options);
+    const auth = initializeAuth(app, { persistence: keptSignIn.persistence });
+    const opened = { app, auth, firestore: getFirestore(app), functions: getFunctions(app, region) };
+    prepare?.(opened);
+    return opened;
+  }
+
+  let sdk = open();
+
+  async function reopen() {
+    await deleteApp(sdk.app);
+    sdk = open();
+  }
+
+  return {
+    ...firebaseIdentity({ auth: () => sdk.auth, reopen, tokenUrl }),
+    ...firestoreDocuments(() => sdk.firestore),
+
+    async call<Name extends CommandName>(envelope: Envelope<Name>) {
+      const endpoint = envelope.name in FOR_VISITORS ? 'visitor' : 'household';
+      return (await httpsCallable<Envelope<Name>, Reply<Name>>(sdk.functions, endpoint)(envelope)).data;
+    },
+  };
+}
