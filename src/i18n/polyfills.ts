@@ -1,7 +1,2 @@
-// Hermes has neither Intl.PluralRules nor Intl.ListFormat.
+// Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
-import '@formatjs/intl-listformat/polyfill-force';
-import '@formatjs/intl-listformat/locale-data/en';
-import '@formatjs/intl-listformat/locale-data/es';
-import '@formatjs/intl-listformat/locale-data/fr';
-import '@formatjs/intl-listformat/locale-data/nl';
