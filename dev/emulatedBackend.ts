@@ -14,11 +14,16 @@ function emulatorHost() {
 
 export function connectEmulators() {
   const host = emulatorHost();
+  const authUrl = `http://${host}:${PORTS.auth}`;
   const settings = { apiKey: 'emulated', appId: 'emulated', projectId: PROJECT_ID, region: REGION };
 
-  return connectFirebase(settings, ({ auth, firestore, functions }) => {
-    connectAuthEmulator(auth, `http://${host}:${PORTS.auth}`, { disableWarnings: true });
-    connectFirestoreEmulator(firestore, host, PORTS.firestore);
-    connectFunctionsEmulator(functions, host, PORTS.functions);
-  });
+  return connectFirebase(
+    settings,
+    ({ auth, firestore, functions }) => {
+      connectAuthEmulator(auth, authUrl, { disableWarnings: true });
+      connectFirestoreEmulator(firestore, host, PORTS.firestore);
+      connectFunctionsEmulator(functions, host, PORTS.functions);
+    },
+    `${authUrl}/securetoken.googleapis.com/v1/token`,
+  );
 }

@@ -13,7 +13,8 @@ interface Export {
 }
 
 export async function exportApp({ project, platform, output }: Export) {
-  await run('expo', ['export', project, '--platform', platform, '--output-dir', output, ...BYTECODE], {
+  await run('expo', ['export', '--platform', platform, '--output-dir', output, ...BYTECODE], {
+    cwd: project,
     env: TREE_SHAKING,
     // It lists every picture and font. Errors go to stderr.
     stdout: 'ignore',

@@ -1,14 +1,16 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { Problem } from './script';
+import { generateSW } from 'workbox-build';
 
 /** Makes an exported web app open offline. Metro's dev server has no service worker, so edits reload. */
 export async function addServiceWorker(folder: string) {
   const page = path.join(folder, 'index.html');
   const html = await readFile(page, 'utf8');
   await writeFile(page, html.replace('</head>', '<script src="/sw-register.js" async></script></head>'));
+  await writeServiceWorker(folder);
+}
 
-  const { generateSW } = await import('workbox-build');
+export async function writeServiceWorker(folder: string) {
   const { warnings } = await generateSW({
     swDest: path.join(folder, 'sw.js'),
     globDirectory: folder,
@@ -23,5 +25,5 @@ export async function addServiceWorker(folder: string) {
     inlineWorkboxRuntime: true,
     sourcemap: false,
   });
-  if (warnings.length > 0) throw new Problem(warnings.join('\n'));
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
 }

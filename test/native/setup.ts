@@ -37,5 +37,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');
   const expoConfig = jest.requireActual('../../app.config');
-  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
+  return {
+    ...actual,
+    __esModule: true,
+    default: { ...actual.default, expoConfig, linkingUri: `${expoConfig.scheme}://` },
+  };
 });

@@ -1,5 +1,6 @@
 import type { BrowserContext } from '@playwright/test';
-import { CLOCK_OFFSET_HEADER, PORTS } from '../../../dev/localServices';
+import { CLOCK_OFFSET_HEADER } from '../../../dev/localServices';
+import { addCallHeaders } from './callHeaders';
 
 /** One time for a test's devices and for the functions they call. It keeps ticking after a move. */
 export class SharedClock {
@@ -19,10 +20,7 @@ export class SharedClock {
     this.contexts.add(context);
     context.on('close', () => this.contexts.delete(context));
     await context.clock.install({ time: this.now() });
-    await context.route(
-      (url) => url.port === String(PORTS.functions),
-      (route) => route.fallback({ headers: { ...route.request().headers(), ...this.headers() } }),
-    );
+    await addCallHeaders(context, () => this.headers());
   }
 
   /** Jumps ahead like a device waking from sleep: each timer that fell due fires once. */

@@ -6,6 +6,7 @@ import {
   type Page,
 } from '@playwright/test';
 import { PORTS } from '../../../dev/localServices';
+import { labelAsOwnCaller } from './callHeaders';
 import { SharedClock } from './clock';
 import { watchForFaults } from './faults';
 
@@ -43,6 +44,7 @@ const ignoreReloads: Preparation = (context) => context.routeWebSocket(/\/(hot|m
 export const test = base.extend<Fixtures>({
   devices: async ({ baseURL }, provide) => {
     const devices = new Devices();
+    await devices.prepareEach(labelAsOwnCaller);
     if (baseURL?.includes(`:${PORTS.expo}`)) await devices.prepareEach(ignoreReloads);
     await provide(devices);
   },

@@ -1,0 +1,4 @@
+import path from 'node:path';
+
+export const DIST = path.resolve(__dirname, '../../dist');
+export const FUNCTIONS = path.resolve(__dirname, '../../functions');
