@@ -1,3 +1,5 @@
+import type { TFunction } from 'i18next';
+
 const CLOCK = { hour: 'numeric', minute: '2-digit' } as const;
 
 const PATTERNS = {
@@ -16,12 +18,11 @@ const PATTERNS = {
 type Pattern = keyof typeof PATTERNS;
 
 /** Formatters for one locale. Intl instances are slow to make, so each is made at first use and kept. */
-export function createFormats(locale: string, uses24hourClock: boolean | null) {
+export function createFormats(locale: string, uses24hourClock: boolean | null, t: TFunction) {
   const hourCycle = uses24hourClock === null ? undefined : uses24hourClock ? 'h23' : 'h12';
   const dates = new Map<string, Intl.DateTimeFormat>();
   let numbers: Intl.NumberFormat | undefined;
   let percents: Intl.NumberFormat | undefined;
-  let lists: Intl.ListFormat | undefined;
 
   // Days and wall-clock times have no zone: they are read and written as UTC, so no device shifts them.
   function write(pattern: Pattern, epochMs: number, timeZone = 'UTC') {
@@ -59,9 +60,11 @@ export function createFormats(locale: string, uses24hourClock: boolean | null) {
     /** 0.75 as "75%". */
     percent: (share: number) =>
       (percents ??= new Intl.NumberFormat(locale, { style: 'percent' })).format(share),
-    /** "Mia, Ben and Sam". The default matcher needs Intl.Locale, which Hermes lacks. */
-    list: (names: readonly string[]) =>
-      (lists ??= new Intl.ListFormat(locale, { localeMatcher: 'lookup' })).format(names),
+    /** "Mia, Ben and Sam". Hermes lacks Intl.ListFormat, and the Intl.Locale that its polyfill needs. */
+    list: (names: readonly string[]): string =>
+      names.length < 2
+        ? names.join('')
+        : t('common.list', { others: names.slice(0, -1).join(', '), last: names.at(-1) }),
   };
 }
 

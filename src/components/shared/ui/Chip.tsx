@@ -74,7 +74,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
-  fill: { flexGrow: 1, paddingHorizontal: space.sm },
+  fill: { flexGrow: 1, paddingHorizontal: 8 },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   disabled: { opacity: 0.5 },
   label: { flexShrink: 1 },

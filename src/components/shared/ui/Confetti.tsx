@@ -1,6 +1,6 @@
 import { lazy, Suspense, useEffect, useId, type ComponentType } from 'react';
 import { useLayers } from './layers';
-import { useReducedMotion } from './motion';
+import { useReducedMotion } from './useReducedMotion';
 
 const Shower = lazy<ComponentType>(() =>
   import('./ConfettiShower').then(

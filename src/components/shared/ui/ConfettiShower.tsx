@@ -1,22 +1,16 @@
 import { CHILD_COLORS } from '@domain/looks';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import ConfettiCannon from 'react-native-confetti-cannon';
+import { StyleSheet, View } from 'react-native';
+import { Cannon } from './Cannon';
 import { useLayers } from './layers';
 
 const COLORS = ['#FFC83D', '#FFDD70', ...CHILD_COLORS.map(({ value }) => value)];
 
+const settle = () => useLayers.setState({ burst: null });
+
 export function ConfettiShower() {
-  const { width } = useWindowDimensions();
   return (
     <View aria-hidden testID="confetti" style={[StyleSheet.absoluteFill, styles.sky]}>
-      <ConfettiCannon
-        count={60}
-        colors={COLORS}
-        origin={{ x: width / 2, y: -20 }}
-        fallSpeed={2200}
-        fadeOut
-        onAnimationEnd={() => useLayers.setState({ burst: null })}
-      />
+      <Cannon count={60} colors={COLORS} onAnimationEnd={settle} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ComponentProps } from 'react';
 import { useFormat } from '@/i18n/useFormat';
-import { useReducedMotion } from './motion';
+import { useReducedMotion } from './useReducedMotion';
 import { Text } from './Text';
 
 type Props = Omit<ComponentProps<typeof Text>, 'children'> & { value: number };
@@ -17,7 +17,7 @@ export function CountingNumber({ value, ...text }: Props) {
 
   useEffect(() => {
     const from = reached.current;
-    if (still || from === value) return;
+    if (from === value) return;
     let step = 0;
     const timer = setInterval(() => {
       step += 1;
@@ -26,7 +26,7 @@ export function CountingNumber({ value, ...text }: Props) {
       if (step === STEPS) clearInterval(timer);
     }, STEP_MS);
     return () => clearInterval(timer);
-  }, [value, still]);
+  }, [value]);
 
   return <Text {...text}>{format.number(still ? value : shown)}</Text>;
 }

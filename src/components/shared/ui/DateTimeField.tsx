@@ -4,9 +4,7 @@ import { makeStyles } from '@/hooks/useTheme';
 import { space } from '@/theme';
 import { DateTimeInput, type DateTimeInputProps } from './DateTimeInput';
 import { Field } from './Field';
-import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { Row } from './Row';
 import { fieldSurface } from './surfaces';
 import { Text } from './Text';
 
@@ -21,10 +19,7 @@ export function DateTimeField({ hint, error, ...input }: DateTimeFieldProps) {
     <Field label={label} hideLabel hint={hint} error={error}>
       <View style={[styles.frame, Boolean(error) && styles.invalid]}>
         <DateTimeInput {...input}>
-          <Row style={styles.label}>
-            <Icon name={mode === 'date' ? 'calendar-outline' : 'time-outline'} />
-            <Text style={styles.words}>{label}</Text>
-          </Row>
+          <Text style={styles.label}>{label}</Text>
         </DateTimeInput>
         {onClear && value ? (
           <IconButton
@@ -44,6 +39,5 @@ const useStyles = makeStyles((theme) => ({
   frame: { ...fieldSurface(theme), flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.md },
   invalid: { borderColor: theme.colors.danger },
   label: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
-  words: { flexShrink: 1 },
   clear: { marginRight: -space.sm },
 }));

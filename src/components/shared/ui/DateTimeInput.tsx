@@ -8,6 +8,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { useFormat } from '@/i18n/useFormat';
 import { space, target } from '@/theme';
 import { Button } from './Button';
+import { Icon } from './Icon';
 import { Sheet } from './Sheet';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -66,6 +67,7 @@ export function DateTimeInput({ mode, label, value, onChange, min, max, children
         <Text bold={Boolean(value)} color={value ? 'text' : 'muted'}>
           {shown}
         </Text>
+        <Icon name={mode === 'date' ? 'calendar-outline' : 'time-outline'} />
       </Tappable>
       {draft ? (
         <Sheet

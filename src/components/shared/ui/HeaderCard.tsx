@@ -1,15 +1,19 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
 import { radius, space } from '@/theme';
 import { Text } from './Text';
 
 type Props = { label: string; title: string; detail?: string; right?: ReactNode; children?: ReactNode };
 
+const longestWord = (text: string) => Math.max(...text.split(' ').map((word) => word.length));
+
 export function HeaderCard({ label, title, detail, right, children }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
+  // Roughly the widest word: the right slot drops below only where a word would otherwise break.
+  const flexBasis = Math.max(longestWord(title) * 16.5, longestWord(label) * 10) * PixelRatio.getFontScale();
   return (
     <LinearGradient
       colors={[colors.accentWash, colors.card]}
@@ -20,7 +24,7 @@ export function HeaderCard({ label, title, detail, right, children }: Props) {
     >
       <View style={styles.ribbon} />
       <View style={styles.top}>
-        <View style={styles.words}>
+        <View style={[styles.words, { flexBasis }]}>
           <Text variant="eyebrow" color="accent">
             {label}
           </Text>

@@ -18,7 +18,7 @@ export function SheetFrame({ title, onClose, header, footer, children }: SheetFr
   const rise = useMotion('rise');
   const topmost = useSheetLayer();
   return (
-    <Modal transparent aria-label={title} onRequestClose={onClose}>
+    <Modal transparent aria-label={title} aria-hidden={!topmost} onRequestClose={onClose}>
       <View style={[styles.scrim, wide && styles.centered]}>
         {/* A plain element, so that the focus trap passes over it. Keyboards have Escape. */}
         <div onClick={() => onClose()} style={{ position: 'absolute', inset: 0 }} />

@@ -121,8 +121,8 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
   selected: { backgroundColor: colors.accentTint },
   badge: {
     position: 'absolute',
-    top: -3,
-    right: 0,
+    top: -4,
+    right: -4,
     minWidth: 18,
     paddingHorizontal: 4,
     lineHeight: 18,

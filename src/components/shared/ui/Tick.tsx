@@ -1,7 +1,5 @@
-import BouncyCheckbox, { type BouncyCheckboxProps } from 'react-native-bouncy-checkbox';
 import { haptics } from '@/services/haptics';
-import { useReducedMotion } from './motion';
-import { Tappable } from './Tappable';
+import { TickBase, type TickLook } from './TickBase';
 
 export type TickProps = {
   label: string;
@@ -10,34 +8,19 @@ export type TickProps = {
   disabled?: boolean;
 };
 
-type Props = TickProps &
-  Pick<BouncyCheckboxProps, 'role' | 'accessibilityHint' | 'style' | 'iconComponent' | 'textComponent'>;
-
-const UNFRAMED = { width: 'auto', height: 'auto', borderWidth: 0 } as const;
-
-/** A controlled bouncy checkbox that draws only what it is given, with its role, state and Space key. */
-export function Tick({ label, value, onChange, role = 'checkbox', style, ...rest }: Props) {
-  const still = useReducedMotion();
-  const toggle = () => {
+/** The on-or-off control behind Checkbox, ToggleRow and WeekdayPicker. */
+export function Tick({ label, value, onChange, role = 'checkbox', style, ...rest }: TickProps & TickLook) {
+  function toggle() {
     haptics.choose();
     onChange(!value);
-  };
+  }
   return (
-    <BouncyCheckbox
+    <TickBase
       {...rest}
-      TouchableComponent={Tappable}
       role={role}
       aria-label={label}
       aria-checked={value}
-      isChecked={value}
-      useBuiltInState={false}
       onPress={toggle}
-      onLongPress={toggle}
-      bounceEffectIn={still ? 1 : 0.85}
-      disableText={!rest.textComponent}
-      fillColor="transparent"
-      iconStyle={UNFRAMED}
-      innerIconStyle={UNFRAMED}
       style={[style, rest.disabled && { opacity: 0.5 }]}
     />
   );

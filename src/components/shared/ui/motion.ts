@@ -1,20 +1,15 @@
 import { Pressable } from 'react-native';
-import Animated, {
-  createAnimatedComponent,
-  css,
-  cubicBezier,
-  useReducedMotion,
-} from 'react-native-reanimated';
+import Animated, { type CSSStyle } from 'react-native-reanimated';
+import { useReducedMotion } from './useReducedMotion';
 
 export const MotionView = Animated.View;
-export const MotionPressable = createAnimatedComponent(Pressable);
-export { useReducedMotion };
+export const MotionPressable = Animated.createAnimatedComponent(Pressable);
 
-const motions = css.create({
+const motions = {
   spring: {
     transitionProperty: 'transform',
     transitionDuration: 180,
-    transitionTimingFunction: cubicBezier(0.3, 1.6, 0.6, 1),
+    transitionTimingFunction: 'ease-out',
   },
   grow: { transitionProperty: 'width', transitionDuration: 400, transitionTimingFunction: 'ease-out' },
   rise: {
@@ -28,7 +23,7 @@ const motions = css.create({
     animationDirection: 'alternate',
     animationIterationCount: 'infinite',
   },
-});
+} satisfies Record<string, CSSStyle>;
 
 /** A style for a MotionView or MotionPressable; nothing when the person asked for less motion. */
 export const useMotion = (name: keyof typeof motions) => (useReducedMotion() ? undefined : motions[name]);

@@ -1,10 +1,8 @@
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from './useReducedMotion';
 
 export const MotionView = View;
 export const MotionPressable = Pressable;
-
-const lessMotion = window.matchMedia('(prefers-reduced-motion: reduce)');
-export const useReducedMotion = () => lessMotion.matches;
 
 // react-native-web's own property, which React Native's style types leave out.
 const keyframes = (frames: object): object => ({ animationKeyframes: [frames] });

@@ -35,7 +35,7 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     [GRADIENT]: `linear-gradient(${colors.accentSheen}, ${colors.accent})`,
     boxShadow: shadows.button,
   },
-  secondary: { backgroundColor: colors.accentTint },
+  secondary: { backgroundColor: colors.accentTint, borderWidth: 1, borderColor: colors.accentWash },
   outline: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.line },
   ghost: { backgroundColor: 'transparent' },
   danger: { backgroundColor: colors.dangerTint },

@@ -1,9 +1,13 @@
 import { NavigationContext } from 'expo-router/react-navigation';
-import { use, useCallback, useSyncExternalStore } from 'react';
+import { createContext, use, useCallback, useSyncExternalStore } from 'react';
+
+/** True around screens that stay mounted under something else, such as the PIN pad. */
+export const Covered = createContext(false);
 
 /** Whether this screen is the one being shown. Unlike useIsFocused, it also works outside a navigator. */
 export function useInFront() {
   const navigation = use(NavigationContext);
+  const covered = use(Covered);
   const subscribe = useCallback(
     (notify: () => void) => {
       const stops = [navigation?.addListener('focus', notify), navigation?.addListener('blur', notify)];
@@ -11,5 +15,5 @@ export function useInFront() {
     },
     [navigation],
   );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true) && !covered;
 }
