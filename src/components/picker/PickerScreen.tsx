@@ -1,3 +1,33 @@
+import { Grid } from '@/components/shared/ui/Grid';
+import { Page } from '@/components/shared/ui/Page';
+import { QueueNotices } from '@/components/today/QueueNotices';
+import { useOfferedChildren } from '@/hooks/picker/useOfferedChildren';
+
+import { ChildTile } from './ChildTile';
+import { NoChildren } from './NoChildren';
+import { ParentTile } from './ParentTile';
+import { PickerHeading } from './PickerHeading';
+
 export function PickerScreen() {
-  return null;
+  const offered = useOfferedChildren();
+
+  return (
+    <Page centered width="narrow">
+      <PickerHeading center />
+      <QueueNotices />
+      {offered.length > 0 ? (
+        <Grid columns={2} minCellWidth={110}>
+          {offered.map((child) => (
+            <ChildTile key={child.id} child={child} shape="upright" />
+          ))}
+          <ParentTile shape="upright" />
+        </Grid>
+      ) : (
+        <>
+          <NoChildren />
+          <ParentTile shape="flat" />
+        </>
+      )}
+    </Page>
+  );
 }
