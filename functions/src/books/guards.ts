@@ -7,9 +7,6 @@ export function orRefuse<Found>(found: Found | undefined, reason: RefusalReason)
   return found;
 }
 
-/** One child's device acts for nobody else, unless a parent has unlocked it. */
-export function checkActsFor({ device, now }: BookCall, childId: string) {
-  if (device.role === 'child' && device.childId !== childId && device.parentUntil <= now) {
-    throw new Refusal('notYourDevice');
-  }
+export function checkActsFor({ onlyFor }: BookCall, childId: string) {
+  if (onlyFor !== null && onlyFor !== childId) throw new Refusal('notYourDevice');
 }

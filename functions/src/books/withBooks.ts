@@ -1,6 +1,5 @@
 import type { CommandName, InputOf, ResultOf } from '@domain/commands/catalog';
 import type { Instant } from '@domain/days';
-import type { Device } from '@domain/model/account';
 import { Refusal } from '@domain/refusals';
 
 import { Books } from './books';
@@ -12,7 +11,8 @@ import { upkeepDue } from './upkeep';
 export interface BookCall {
   storage: Storage;
   uid: string;
-  device: Pick<Device, 'role' | 'childId' | 'parentUntil'>;
+  /** The child whose own device is calling, unless a parent has unlocked it. */
+  onlyFor: string | null;
   now: Instant;
   /** Tells the parents that something new waits for them. It never throws. */
   announce: (event: 'report' | 'request') => Promise<void>;

@@ -1,7 +1,11 @@
+import { holdsParentRole } from '../access';
 import { bookCommands, type BookCommandName } from '../books/bookCommands';
 import { firestoreStorage } from '../books/firestoreStorage';
 import type { FamilyCall, Handler } from '../call';
 import { mailWaitingDigest } from '../mail/waitingDigest';
+
+const soleChildOf = ({ device, now }: FamilyCall) =>
+  device.role === 'child' && !holdsParentRole(device, now) ? device.childId : null;
 
 const onFirestore =
   <Name extends BookCommandName>(name: Name): Handler<Name> =>
@@ -9,7 +13,7 @@ const onFirestore =
     bookCommands[name](input, {
       storage: firestoreStorage(call.db, call.familyId, call.uid),
       uid: call.uid,
-      device: call.device,
+      onlyFor: soleChildOf(call),
       now: call.now,
       announce: (event) => mailWaitingDigest(call, event),
     });
