@@ -80,3 +80,6 @@ export type Progress = ReturnType<typeof progressOf>;
 
 export const partOfDayAt = (time: Time): Exclude<DayPart, 'anytime'> =>
   time < '12:00' ? 'morning' : time < '18:00' ? 'afternoon' : 'evening';
+
+/** One day is not yet a run worth mentioning. */
+export const isRun = ({ streak }: Pick<DayCard, 'streak'>) => streak >= 2;

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Picture } from '@/components/shared/ui/Picture';
+import { Points } from '@/components/shared/ui/Points';
 import { ProgressBar } from '@/components/shared/ui/ProgressBar';
 import { Text } from '@/components/shared/ui/Text';
 import { useProgress } from '@/hooks/today/useProgress';
@@ -27,6 +28,7 @@ export function ChildTile({ child, shape }: { child: Child; shape: TileShape }) 
         name={child.name}
         state={state}
         face={<Picture id={child.icon} frame="avatar" size={FACE_SIZES[shape]} />}
+        end={shape === 'flat' && <Points value={child.pointsBalance} />}
         onPress={() => router.navigate(`/child/${child.id}`)}
       >
         {total > 0 ? (

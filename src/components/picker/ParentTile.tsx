@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/shared/ui/Icon';
 import { StatusPill } from '@/components/shared/ui/StatusPill';
 import { Text } from '@/components/shared/ui/Text';
+import { usePinLock } from '@/hooks/pin/usePinLock';
 import { useClientState } from '@/hooks/useClient';
 import { makeStyles } from '@/hooks/useTheme';
 import { selectWaiting } from '@/stores/selectors';
@@ -16,7 +17,10 @@ export function ParentTile({ shape }: { shape: TileShape }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const count = useClientState((state) => selectWaiting(state).count);
-  const state = count > 0 ? t('picker.waiting', { count }) : undefined;
+  const lock = usePinLock();
+  const locked = lock.seconds > 0;
+  const waiting = count > 0 ? t('picker.waiting', { count }) : undefined;
+  const state = locked ? t('picker.locked', { time: lock.text }) : waiting;
   const size = FACE_SIZES[shape];
 
   return (
@@ -32,7 +36,7 @@ export function ParentTile({ shape }: { shape: TileShape }) {
       onPress={() => router.navigate('/parent')}
     >
       {state ? (
-        <StatusPill label={state} tone="warning" />
+        <StatusPill label={state} tone={locked ? 'danger' : 'warning'} />
       ) : (
         <Text variant="detail">{t('picker.needsPin')}</Text>
       )}

@@ -1,7 +1,9 @@
+import { FamilyBoard } from '@/components/board/FamilyBoard';
 import { Grid } from '@/components/shared/ui/Grid';
 import { Page } from '@/components/shared/ui/Page';
 import { QueueNotices } from '@/components/today/QueueNotices';
 import { useOfferedChildren } from '@/hooks/picker/useOfferedChildren';
+import { useWide } from '@/hooks/useWide';
 
 import { ChildTile } from './ChildTile';
 import { NoChildren } from './NoChildren';
@@ -10,6 +12,8 @@ import { PickerHeading } from './PickerHeading';
 
 export function PickerScreen() {
   const offered = useOfferedChildren();
+  const wide = useWide();
+  if (wide && offered.length > 0) return <FamilyBoard offered={offered} />;
 
   return (
     <Page centered width="narrow">

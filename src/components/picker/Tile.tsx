@@ -16,11 +16,12 @@ type Props = {
   /** Spoken after the name. */
   state?: string;
   face: ReactNode;
+  end?: ReactNode;
   onPress: () => void;
   children: ReactNode;
 };
 
-export function Tile({ shape, name, state, face, onPress, children }: Props) {
+export function Tile({ shape, name, state, face, end, onPress, children }: Props) {
   const { t } = useTranslation();
   return (
     <Card label={state ? t('picker.tile', { name, state }) : name} onPress={onPress} style={styles[shape]}>
@@ -31,6 +32,7 @@ export function Tile({ shape, name, state, face, onPress, children }: Props) {
         </Text>
         {children}
       </View>
+      {end}
     </Card>
   );
 }

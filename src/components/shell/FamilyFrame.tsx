@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { OwnDeviceStart } from '@/components/picker/OwnDeviceStart';
 import { Banner } from '@/components/shared/ui/Banner';
 import { PageNotice } from '@/components/shared/ui/Page';
 import { useClientState } from '@/hooks/useClient';
@@ -25,6 +26,7 @@ export function FamilyFrame({ children }: { children: ReactNode }) {
   return (
     <PageNotice value={notice}>
       {children}
+      <OwnDeviceStart />
       <Notifications />
     </PageNotice>
   );

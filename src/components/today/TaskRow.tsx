@@ -1,0 +1,98 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+
+import { OccurrencePill } from '@/components/family/OccurrencePill';
+import { ParentNote } from '@/components/family/ParentNote';
+import { Button } from '@/components/shared/ui/Button';
+import { Card } from '@/components/shared/ui/Card';
+import { Picture } from '@/components/shared/ui/Picture';
+import { StatusPill } from '@/components/shared/ui/StatusPill';
+import { Tappable } from '@/components/shared/ui/Tappable';
+import { Text } from '@/components/shared/ui/Text';
+import { useCardActions } from '@/hooks/today/useCardActions';
+import { useCardFacts } from '@/hooks/today/useCardFacts';
+import { radius, space, target } from '@/theme';
+import { typography } from '@/typography';
+import { isToDo, type DayCard } from '@domain/dayCards';
+
+import { CardWords } from './CardWords';
+import { PendingSync } from './PendingSync';
+import { Steps } from './Steps';
+
+export const TaskRow = memo(function TaskRow({ card }: { card: DayCard }) {
+  const { t } = useTranslation();
+  const { forward, undo, guardStyle, showsSteps } = useCardActions(card);
+  const { facts, advice } = useCardFacts(card);
+  const { title, icon, points, status } = card;
+  const lead = points > 0 && (facts || undo || isToDo(card) ? `${points} · ` : points);
+
+  return (
+    <Card label={title} style={[styles.card, guardStyle]}>
+      <View style={styles.main}>
+        <Picture id={icon} frame="tile" />
+        <View style={styles.words}>
+          <Text variant="strong">{title}</Text>
+          <View style={styles.line}>
+            {lead ? <Picture id="star" size={17} label={t('common.pointsLabel')} /> : null}
+            {card.graduated ? <Picture id="graduationCap" size={17} /> : null}
+            <Text variant="detail" style={styles.facts}>
+              {lead}
+              <CardWords card={card} facts={facts} />
+            </Text>
+            {undo ? (
+              <Tappable aria-label={undo.spokenLabel} onPress={undo.onPress} style={styles.undo}>
+                <Text variant="detail" style={styles.link}>
+                  {undo.label}
+                </Text>
+              </Tappable>
+            ) : null}
+          </View>
+        </View>
+        <View style={styles.end}>
+          {forward ? (
+            <Button
+              {...forward}
+              size="large"
+              tier={status === 'open' ? 'primary' : 'secondary'}
+              style={styles.button}
+            />
+          ) : status === 'taken' ? (
+            <StatusPill label={t('today.status.taken')} icon="people-outline" />
+          ) : (
+            <OccurrencePill status={status} />
+          )}
+          {card.unsent ? <PendingSync /> : null}
+        </View>
+      </View>
+      {advice ? <ParentNote text={advice} /> : null}
+      {showsSteps ? <Steps card={card} /> : null}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 11 },
+  main: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  words: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 84 * PixelRatio.getFontScale(),
+    justifyContent: 'center',
+    gap: 2,
+    minHeight: target.large,
+  },
+  line: { flexDirection: 'row', alignItems: 'flex-start', gap: 4 },
+  facts: { flexShrink: 1 },
+  // A full-sized target that takes only a line's height.
+  undo: {
+    justifyContent: 'center',
+    minWidth: target.regular,
+    minHeight: target.regular,
+    marginVertical: (typography.detail.lineHeight - target.regular) / 2,
+    borderRadius: radius.sm,
+  },
+  link: { textDecorationLine: 'underline' },
+  end: { gap: 2, maxWidth: '100%', marginLeft: 'auto' },
+  button: { paddingHorizontal: space.md },
+});
