@@ -60,7 +60,7 @@ export const TASKS: TaskPart[] = [
   { title: 'Homework', icon: 'pencil', points: 10, names: OLDER, dayPart: 'afternoon', ...on(1, 2, 3, 4),
     dueTime: '17:30' },
   { title: 'Piano practice', icon: 'piano', points: 8, names: ['Mia'], dayPart: 'afternoon', ...SCHOOL_DAYS,
-    odds: (_name, weekday) => (weekday === MONDAY ? 0.1 : 0.96) },
+    odds: (_name, weekday) => (weekday === MONDAY ? 0.04 : 0.96) },
   { title: 'Walk the dog', icon: 'dog', points: 8, names: ['Sam'], dayPart: 'afternoon', trusted: true },
   { title: 'Feed the cat', icon: 'cat', points: 3, names: ALL, dayPart: 'afternoon', sharing: 'anyone' },
   { title: 'Set the table', icon: 'plate', points: 4, names: ALL, dayPart: 'evening', sharing: 'turns' },

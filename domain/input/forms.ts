@@ -59,7 +59,7 @@ export const taskFields = z
       path: ['monthDay'],
       error: problem('wholeNumber', { min: 1, max: 31 }),
     }),
-    z.refine((task) => task.endDate === null || task.endDate >= task.startDate, {
+    z.refine((task) => task.repeat === 'once' || task.endDate === null || task.endDate >= task.startDate, {
       path: ['endDate'],
       error: problem('endBeforeStart'),
     }),

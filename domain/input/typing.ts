@@ -23,4 +23,9 @@ export const cleanCode = (typed: string) =>
     .replace(/[-\u2010-\u2015\u2212\u30fc]/g, '')
     .toUpperCase();
 
-export const cleanAddress = (typed: string) => plain(typed).trim().toLowerCase();
+/** Phone keyboards curl an apostrophe as it is typed. */
+export const cleanAddress = (typed: string) =>
+  plain(typed)
+    .replace(/\u2019/g, "'")
+    .trim()
+    .toLowerCase();

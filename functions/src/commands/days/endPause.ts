@@ -8,7 +8,7 @@ export const endPause: BookCommand<'endPause'> = ({ id, keepPast }, call) =>
   withBooks(call, (books) => {
     const { family, today } = books;
     const ended = family.pauses.find((pause) => pause.id === id);
-    if (!ended) return;
+    if (!ended || (keepPast && ended.to < today)) return;
 
     const kept = keepPast ? pastPartOf(ended, today) : undefined;
     const pauses = family.pauses.flatMap((pause) => (pause === ended ? (kept ?? []) : pause));
