@@ -9,16 +9,15 @@ import { useCodeRequest } from '@/hooks/auth/useCodeRequest';
 import { useClientState } from '@/hooks/useClient';
 import { useFormAction } from '@/hooks/useFormAction';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useSignInAttempt } from '@/stores/signInAttempt';
+import { stillWorks, useAwaitedCodes } from '@/stores/awaitedCodes';
 import { addressFields } from '@domain/input/accountForms';
-import { MAILED_CODE } from '@domain/limits';
 
 import { ADDRESS_FIELD } from './fieldKinds';
 
 export function AddressForm({ toRedeem }: { toRedeem: boolean }) {
   const { t } = useTranslation();
-  const attempt = useSignInAttempt((kept) => kept.attempt);
-  const codeStillWorks = useClientState(({ now }) => now < (attempt?.sentAt ?? 0) + MAILED_CODE.lasts);
+  const attempt = useAwaitedCodes((awaited) => awaited.signIn);
+  const codeStillWorks = useClientState(({ now }) => stillWorks(attempt, now));
   const { control, handleSubmit } = useSchemaForm(addressFields, { email: attempt?.email ?? '' });
   const { run, busy, errors, clearErrors } = useFormAction();
   const requestCode = useCodeRequest();
@@ -28,7 +27,7 @@ export function AddressForm({ toRedeem }: { toRedeem: boolean }) {
     void handleSubmit(({ email }) => run(() => requestCode({ email, toRedeem }), toCode))();
 
   function resume() {
-    useSignInAttempt.setState({ attempt: attempt && { ...attempt, toRedeem } });
+    useAwaitedCodes.setState({ signIn: attempt && { ...attempt, toRedeem } });
     toCode();
   }
 

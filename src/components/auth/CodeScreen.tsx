@@ -11,7 +11,7 @@ import { ScreenHeader } from '@/components/shared/ui/ScreenHeader';
 import { LoadingScreen } from '@/components/shell/LoadingScreen';
 import { useCodeEntry } from '@/hooks/auth/useCodeEntry';
 import { useCodeRequest } from '@/hooks/auth/useCodeRequest';
-import { useSignInAttempt, type SignInAttempt } from '@/stores/signInAttempt';
+import { useAwaitedCodes, type SignInAttempt } from '@/stores/awaitedCodes';
 
 import { MAILED_CODE_FIELD } from './fieldKinds';
 import { Intro } from './Intro';
@@ -20,7 +20,7 @@ import { ResendButton } from './ResendButton';
 const toWelcome = () => router.dismissTo('/welcome');
 
 export function CodeScreen() {
-  const { attempt, restored } = useSignInAttempt();
+  const { signIn: attempt, restored } = useAwaitedCodes();
   // An accepted code ends the attempt a moment before the gate moves on. The form stays until then.
   const [latest, setLatest] = useState(attempt);
   if (attempt && attempt !== latest) setLatest(attempt);

@@ -7,7 +7,7 @@ import { Button } from '@/components/shared/ui/Button';
 import { Page } from '@/components/shared/ui/Page';
 import { LoadingScreen } from '@/components/shell/LoadingScreen';
 import { useClientState } from '@/hooks/useClient';
-import { useSignInAttempt } from '@/stores/signInAttempt';
+import { useAwaitedCodes } from '@/stores/awaitedCodes';
 import { space } from '@/theme';
 
 import { AddressForm } from './AddressForm';
@@ -17,7 +17,7 @@ import { Masthead } from './Masthead';
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const signedOutBecause = useClientState((state) => state.signedOutBecause);
-  const { attempt, restored } = useSignInAttempt();
+  const { signIn: attempt, restored } = useAwaitedCodes();
   const [choseTransfer, setChoseTransfer] = useState<boolean>();
   const toRedeem = choseTransfer ?? attempt?.toRedeem ?? false;
 

@@ -5,7 +5,7 @@ import { useFormAction } from '@/hooks/useFormAction';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { deviceName } from '@/services/deviceName';
 import { useJourney } from '@/stores/journey';
-import { useSignInAttempt, type SignInAttempt } from '@/stores/signInAttempt';
+import { useAwaitedCodes, type SignInAttempt } from '@/stores/awaitedCodes';
 import { codeFields } from '@domain/input/accountForms';
 import { LENGTHS } from '@domain/limits';
 
@@ -25,7 +25,7 @@ export function useCodeEntry({ email, attemptId, toRedeem }: SignInAttempt) {
     // Set first: the gate moves on as soon as the device is signed in.
     useJourney.setState({ next: toRedeem ? '/redeem' : null });
     const outcome = await session.verifyCode({ email, attemptId, code, deviceLabel: labelOfDevice() });
-    if (outcome.ok) useSignInAttempt.setState({ attempt: null });
+    if (outcome.ok) useAwaitedCodes.setState({ signIn: null });
     else useJourney.setState({ next: null });
     return outcome;
   }

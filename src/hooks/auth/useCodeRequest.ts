@@ -2,8 +2,7 @@ import { useState } from 'react';
 
 import { useClient } from '@/hooks/useClient';
 import { useLanguage } from '@/hooks/useLanguage';
-import { whenSent } from '@/stores/mailing';
-import { useSignInAttempt, type SignInAttempt } from '@/stores/signInAttempt';
+import { useAwaitedCodes, whenSent, type SignInAttempt } from '@/stores/awaitedCodes';
 
 /** Has a sign-in code mailed, and keeps the attempt for the screen that takes the code. */
 export function useCodeRequest() {
@@ -12,9 +11,9 @@ export function useCodeRequest() {
   const [firstId] = useState(newId);
 
   return async ({ email, toRedeem }: Pick<SignInAttempt, 'email' | 'toRedeem'>) => {
-    const attemptId = useSignInAttempt.getState().attempt?.attemptId ?? firstId;
+    const attemptId = useAwaitedCodes.getState().signIn?.attemptId ?? firstId;
     const sent = whenSent(await server.send('requestCode', { email, attemptId, language }), serverNow());
-    if (sent.ok) useSignInAttempt.setState({ attempt: { email, attemptId, toRedeem, sentAt: sent.result } });
+    if (sent.ok) useAwaitedCodes.setState({ signIn: { email, attemptId, toRedeem, sentAt: sent.result } });
     return sent;
   };
 }
