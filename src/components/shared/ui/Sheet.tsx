@@ -26,8 +26,8 @@ export function Sheet({ open, ...rest }: Props) {
 
 function OpenSheet({ onClose, title, detail, footer, children }: Omit<Props, 'open'>) {
   const { t } = useTranslation();
-  // A sheet floats above every screen, so it must leave when its own does.
-  if (!useInFront()) return null;
+  // A sheet floats above every screen, so it steps aside with its own, keeping what was typed.
+  const shown = useInFront();
   const header = (
     <View style={styles.header}>
       <View style={styles.words}>
@@ -39,6 +39,7 @@ function OpenSheet({ onClose, title, detail, footer, children }: Omit<Props, 'op
   );
   return (
     <SheetFrame
+      shown={shown}
       title={title}
       onClose={onClose}
       header={header}

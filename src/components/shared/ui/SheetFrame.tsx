@@ -10,9 +10,11 @@ import { BackHandler, Keyboard, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, ThemeContext, useTheme } from '@/hooks/useTheme';
 import { maxWidth, radius, space, target } from '@/theme';
+import { Covered } from './covered';
 import { InSheetContext, useSheetLayer } from './layers';
 
 export type SheetFrameProps = {
+  shown: boolean;
   title: string;
   onClose: () => void;
   header: ReactNode;
@@ -20,32 +22,34 @@ export type SheetFrameProps = {
   children: ReactNode;
 };
 
-export function SheetFrame({ title, onClose, header, footer, children }: SheetFrameProps) {
+export function SheetFrame({ shown, title, onClose, header, footer, children }: SheetFrameProps) {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const sheet = useRef<BottomSheetModal>(null);
-  const topmost = useSheetLayer();
+  const topmost = useSheetLayer(shown);
   const [swipes, setSwipes] = useState(0);
   const close = useEffectEvent(onClose);
 
   // Runs again after a swipe, which brings the sheet back if its owner chose to keep it open.
   useEffect(() => {
-    Keyboard.dismiss();
     sheet.current?.present();
   }, [swipes]);
 
   useLayoutEffect(() => {
     const modal = sheet.current;
+    return () => modal?.dismiss();
+  }, []);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    if (!shown) return;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
       close();
       return true;
     });
-    return () => {
-      back.remove();
-      modal?.dismiss();
-    };
-  }, []);
+    return () => back.remove();
+  }, [shown]);
 
   function onDismiss() {
     // Also called once the sheet has slid away after its owner closed it.
@@ -64,7 +68,8 @@ export function SheetFrame({ title, onClose, header, footer, children }: SheetFr
       enableBlurKeyboardOnGesture
       accessible={false}
       accessibilityLabel={null}
-      backdropComponent={Backdrop}
+      backdropComponent={shown ? Backdrop : undefined}
+      containerStyle={!shown && { opacity: 0, transform: [{ translateX: width }] }}
       backgroundComponent={Background}
       handleComponent={Handle}
       style={{ marginHorizontal: Math.max(0, (width - maxWidth.narrow) / 2) }}
@@ -80,7 +85,7 @@ export function SheetFrame({ title, onClose, header, footer, children }: SheetFr
               style={{ paddingBottom: insets.bottom }}
             >
               {header}
-              {children}
+              <Covered value={!shown}>{children}</Covered>
               {footer}
             </View>
           </InSheetContext>

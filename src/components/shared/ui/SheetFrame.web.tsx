@@ -1,3 +1,5 @@
+import { useCallback, useState } from 'react';
+import { createPortal } from 'react-dom';
 import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '@/hooks/useTheme';
@@ -11,7 +13,32 @@ import { ToastHost } from './ToastHost';
 
 const ROOM_FOR_TOAST = 72;
 
-export function SheetFrame({ title, onClose, header, footer, children }: SheetFrameProps) {
+export function SheetFrame({ shown, title, onClose, header, footer, children }: SheetFrameProps) {
+  // A hidden Modal drops its children. These live in an element of their own, which outlasts it.
+  const [content] = useState(() =>
+    Object.assign(document.createElement('div'), { style: 'display: contents' }),
+  );
+  return (
+    <>
+      {shown ? <Dialog title={title} onClose={onClose} content={content} /> : null}
+      {createPortal(
+        <>
+          {header}
+          <ScrollView tabIndex={0} style={{ outlineOffset: -2 }}>
+            {children}
+          </ScrollView>
+          {footer}
+        </>,
+        content,
+      )}
+    </>
+  );
+}
+
+type DialogProps = Pick<SheetFrameProps, 'title' | 'onClose'> & { content: Node };
+
+function Dialog({ title, onClose, content }: DialogProps) {
+  const hold = useCallback((holder: HTMLElement | null) => holder?.append(content), [content]);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const wide = useWide();
@@ -23,11 +50,7 @@ export function SheetFrame({ title, onClose, header, footer, children }: SheetFr
         {/* A plain element, so that the focus trap passes over it. Keyboards have Escape. */}
         <div onClick={() => onClose()} style={{ position: 'absolute', inset: 0 }} />
         <MotionView style={[styles.panel, wide ? styles.floating : { paddingBottom: insets.bottom }, rise]}>
-          {header}
-          <ScrollView tabIndex={0} style={styles.scroller}>
-            {children}
-          </ScrollView>
-          {footer}
+          <div ref={hold} style={{ display: 'contents' }} />
         </MotionView>
       </View>
       {topmost ? (
@@ -61,5 +84,4 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     boxShadow: shadows.floating,
   },
   floating: { borderRadius: radius.xl },
-  scroller: { outlineOffset: -2 },
 }));

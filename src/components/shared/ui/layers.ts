@@ -22,13 +22,14 @@ export const useLayers = create<Layers>(() => ({
 
 export const InSheetContext = createContext(false);
 
-/** Counts the caller as an open sheet while it is mounted, and says whether it is the topmost. */
-export function useSheetLayer() {
+/** Counts the caller as an open sheet while it is shown, and says whether it is the topmost. */
+export function useSheetLayer(shown = true) {
   const id = useId();
   useEffect(() => {
+    if (!shown) return;
     useLayers.setState(({ sheets }) => ({ sheets: [...sheets, id] }));
     return () => useLayers.setState(({ sheets }) => ({ sheets: sheets.filter((other) => other !== id) }));
-  }, [id]);
+  }, [id, shown]);
   return useLayers(({ sheets }) => sheets.at(-1) === id);
 }
 

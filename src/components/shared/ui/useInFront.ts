@@ -1,8 +1,6 @@
 import { NavigationContext } from 'expo-router/react-navigation';
-import { createContext, use, useCallback, useSyncExternalStore } from 'react';
-
-/** True around screens that stay mounted under something else, such as the PIN pad. */
-export const Covered = createContext(false);
+import { use, useCallback, useSyncExternalStore } from 'react';
+import { Covered } from './covered';
 
 /** Whether this screen is the one being shown. Unlike useIsFocused, it also works outside a navigator. */
 export function useInFront() {
