@@ -1,3 +1,78 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { PointsSheet } from '@/components/praise/PointsSheet';
+import { PraiseSheet } from '@/components/praise/PraiseSheet';
+import { Button } from '@/components/shared/ui/Button';
+import { Columns } from '@/components/shared/ui/Columns';
+import { EmptyState } from '@/components/shared/ui/EmptyState';
+import { HeaderCard } from '@/components/shared/ui/HeaderCard';
+import { Page } from '@/components/shared/ui/Page';
+import { SectionTitle } from '@/components/shared/ui/SectionTitle';
+import { usePointsForm } from '@/hooks/praise/usePointsForm';
+import { usePraiseForm } from '@/hooks/praise/usePraiseForm';
+import { useChildren } from '@/hooks/useFamily';
+
+import { ChildWeek } from './ChildWeek';
+import { FirstSteps } from './FirstSteps';
+import { PauseNotes } from './PauseNotes';
+import { QuickActions } from './QuickActions';
+import { WaitingCard } from './WaitingCard';
+import { WorthSaying } from './WorthSaying';
+
 export function DashboardScreen() {
-  return null;
+  const { t } = useTranslation();
+  const children = useChildren();
+  const praise = usePraiseForm();
+  const points = usePointsForm();
+  return (
+    <Page>
+      <HeaderCard
+        label={t('dashboard.label')}
+        title={t('dashboard.title')}
+        right={
+          <Button
+            tier="secondary"
+            icon="lock-closed-outline"
+            label={t('dashboard.lock')}
+            onPress={() => router.dismissTo('/')}
+          />
+        }
+      />
+      {children.length === 0 ? (
+        <EmptyState
+          picture="hug"
+          title={t('dashboard.firstChild')}
+          text={t('dashboard.firstChildText')}
+          action={{
+            label: t('dashboard.actions.child'),
+            icon: 'add',
+            onPress: () => router.push('/parent/children/new'),
+          }}
+        />
+      ) : (
+        <Columns
+          left={
+            <>
+              <WaitingCard />
+              <PauseNotes />
+              <FirstSteps />
+              <SectionTitle title={t('dashboard.children')} />
+              {children.map((child) => (
+                <ChildWeek key={child.id} child={child} />
+              ))}
+            </>
+          }
+          right={
+            <>
+              <QuickActions onPraise={() => praise.open()} onPoints={points.open} />
+              <WorthSaying onPraise={praise.open} />
+            </>
+          }
+        />
+      )}
+      <PraiseSheet {...praise} />
+      <PointsSheet {...points} />
+    </Page>
+  );
 }
