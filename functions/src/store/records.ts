@@ -39,7 +39,8 @@ export interface Usage extends Expiring {
 
 export interface Transfer extends Expiring {
   codeHash: string;
-  issuedBy: string;
+  /** The family's founding address: the issuer's, and once used the redeemer's. */
+  founder: string;
   usedAt: Instant | null;
   /** The device that redeemed it. */
   usedBy: string | null;

@@ -32,12 +32,15 @@ export function createServer({ projectId = PROJECT_ID, now = Date.now() as numbe
 
     /** `claims` are those of an ID token. Without any, the caller is signed out. */
     caller(claims?, ip = uniqueIp()) {
-      const send = (name, input: unknown = {}) => {
+      const post = (data) => {
         const { db, auth, mailer, hashKey, now } = server;
-        return runCommand({ data: { name, input }, claims }, { db, auth, mailer, hashKey, now, ip });
+        return runCommand({ data, claims }, { db, auth, mailer, hashKey, now, ip });
       };
+      const send = (name, input: unknown = {}) => post({ name, input });
 
       return {
+        /** Takes any envelope, as it is. */
+        post,
         /** Resolves to the whole reply. */
         send,
         /** Resolves to the result, and throws on a refusal. */

@@ -19,7 +19,7 @@ export const issueTransfer: Handler<'issueTransfer'> = async ({ language }, call
     await spend(tx, call, 'transfersIssued', device.email);
     tx.set(transferRef(db, familyId), {
       codeHash: keyedHash(call, 'transfer', code),
-      issuedBy: device.email,
+      founder: device.email,
       usedAt: null,
       usedBy: null,
       ...expiringAt(expiresAt),

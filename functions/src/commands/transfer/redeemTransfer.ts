@@ -1,4 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
+import { warn } from 'firebase-functions/logger';
 
 import { Refusal } from '@domain/refusals';
 
@@ -54,8 +55,8 @@ async function redeem(tx: Transaction, call: DeviceCall, familyId: string, codeH
   if (transfer.usedBy) throw new Refusal('badTransferCode');
   if (account.familyId && account.familyId !== familyId) throw new Refusal('hasFamily');
 
-  await takeOver(tx, call, familyId, transfer.issuedBy);
-  tx.update(transferRef(db, familyId), { usedAt: now, usedBy: device.id });
+  await takeOver(tx, call, familyId, transfer.founder);
+  tx.update(transferRef(db, familyId), { founder: device.email, usedAt: now, usedBy: device.id });
   return true;
 }
 
@@ -70,6 +71,6 @@ export const redeemTransfer: Handler<'redeemTransfer'> = async ({ code }, call) 
 
   // Revoking ends the caller's own session too, hence the new token. A repeat must spare later sign-ins.
   if (moved) await auth.revokeRefreshTokens(uid);
-  await finishPredecessorsOf(call, uid);
+  await finishPredecessorsOf(call, uid).catch(() => warn('The former account is left for the sweep'));
   return signInAs(call, uid, device.id);
 };
