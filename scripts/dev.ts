@@ -4,7 +4,7 @@ import { ADMIN_ENV, INBOX_URL, LOOPBACK, PORTS } from '../dev/localServices';
 import { copyPublicFolder } from './lib/devEntry';
 import { requireFreePort } from './lib/prerequisites';
 import { run, runTypeScript } from './lib/run';
-import { runScript } from './lib/script';
+import { fail, runScript } from './lib/script';
 import { startServices } from './lib/services';
 
 const APP_URL = `http://localhost:${PORTS.expo}`;
@@ -37,5 +37,6 @@ runScript(async () => {
   await requireFreePort(PORTS.expo, 'Expo');
   await startServices({ host: lan ? '0.0.0.0' : LOOPBACK, printMail: true });
   await copyPublicFolder();
-  await Promise.all([startExpo(lan), seedAndAnnounce()]);
+  seedAndAnnounce().catch(fail);
+  await startExpo(lan);
 });

@@ -1,3 +1,8 @@
+import { configure } from '@testing-library/react-native';
+
+// A screen's code is compiled when it is first shown, which a `findBy…` has to wait out.
+configure({ asyncUtilTimeout: 20_000 });
+
 // Native code that jest-expo does not stand in for. A test may mock any of these again, its own way.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -7,10 +12,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'DateTimePicker',
@@ -42,4 +43,17 @@ jest.mock('expo-constants', () => {
     __esModule: true,
     default: { ...actual.default, expoConfig, linkingUri: `${expoConfig.scheme}://` },
   };
+});
+
+// The library's mock draws a sheet in place, inside the screen it hides. The real one uses a portal.
+jest.mock('@gorhom/bottom-sheet', () => {
+  const mock = jest.requireActual('@gorhom/bottom-sheet/mock');
+  const { Portal, PortalProvider } = jest.requireActual('@gorhom/portal');
+  const { createElement } = jest.requireActual('react');
+  class BottomSheetModal extends mock.BottomSheetModal {
+    render() {
+      return createElement(Portal, null, super.render());
+    }
+  }
+  return { __esModule: true, ...mock, BottomSheetModal, BottomSheetModalProvider: PortalProvider };
 });
