@@ -14,7 +14,7 @@ export type DateTimeFieldProps = Omit<DateTimeInputProps, 'children'> & { hint?:
 export function DateTimeField({ hint, error, ...input }: DateTimeFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { label, mode, value, onClear } = input;
+  const { label, value, onClear } = input;
   return (
     <Field label={label} hideLabel hint={hint} error={error}>
       <View style={[styles.frame, Boolean(error) && styles.invalid]}>

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -44,6 +44,10 @@ function Dialog({ title, onClose, content }: DialogProps) {
   const wide = useWide();
   const rise = useMotion('rise');
   const topmost = useSheetLayer();
+  // Modal notes the opener too late to give the focus back when a field inside has autoFocus.
+  const [opener] = useState(() => document.activeElement as HTMLElement | null);
+  useEffect(() => () => opener?.focus({ preventScroll: true }), [opener]);
+
   return (
     <Modal transparent aria-label={title} aria-hidden={!topmost} onRequestClose={onClose}>
       <View style={[styles.scrim, wide && styles.centered]}>

@@ -1,0 +1,103 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { BackHandler } from 'react-native';
+import { Confetti } from '@/components/shared/ui/Confetti';
+import { Covered } from '@/components/shared/ui/covered';
+import { Page } from '@/components/shared/ui/Page';
+import { Sheet } from '@/components/shared/ui/Sheet';
+import { Text } from '@/components/shared/ui/Text';
+import { TextField } from '@/components/shared/ui/TextField';
+import { UiRoot } from '@/components/shared/ui/UiRoot';
+import { AccentProvider } from '@/hooks/useTheme';
+import '@/i18n/i18n';
+import { showToast } from '@/stores/toasts';
+import { themeFor } from '@/theme';
+
+async function show(element) {
+  render(element, { wrapper: UiRoot });
+  await act(async () => {});
+}
+
+jest.useFakeTimers();
+
+test('an open sheet hides the screen from screen readers, and the back button closes it', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  const onClose = jest.fn();
+  const page = (open) => (
+    <Page>
+      <Text>Behind</Text>
+      <Sheet open={open} onClose={onClose} title="Wednesday" />
+    </Page>
+  );
+  await show(page(true));
+  expect(screen.queryByText('Behind')).toBeNull();
+  expect(listen.mock.lastCall[1]()).toBe(true);
+  expect(onClose).toHaveBeenCalledTimes(1);
+  expect(screen.getByRole('heading', { name: 'Wednesday' })).toBeOnTheScreen();
+  screen.rerender(page(false));
+  expect(screen.getByText('Behind')).toBeOnTheScreen();
+  expect(screen.queryByText('Wednesday')).toBeNull();
+});
+
+test("a toast's action works above an open sheet", async () => {
+  const onPress = jest.fn();
+  await show(<Sheet open onClose={jest.fn()} title="Wednesday" />);
+  act(() => showToast({ text: 'Approved', tone: 'success', action: { label: 'Undo', onPress } }));
+  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  expect(onPress).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Approved')).toBeNull();
+});
+
+test('a new toast replaces the last and gets its full time', async () => {
+  await show(<Page />);
+  act(() => showToast({ text: 'First', tone: 'success' }));
+  act(() => jest.advanceTimersByTime(3000));
+  act(() => showToast({ text: 'Second', tone: 'success' }));
+  act(() => jest.advanceTimersByTime(3000));
+  expect(screen.queryByText('First')).toBeNull();
+  expect(screen.getByText('Second')).toBeOnTheScreen();
+  act(() => jest.advanceTimersByTime(1000));
+  expect(screen.queryByText('Second')).toBeNull();
+});
+
+test('confetti falls while its owner is on screen', async () => {
+  await show(<Confetti />);
+  expect(screen.getByTestId('confetti', { includeHiddenElements: true })).toBeOnTheScreen();
+  screen.rerender(<Page />);
+  expect(screen.queryByTestId('confetti', { includeHiddenElements: true })).toBeNull();
+});
+
+test("a child's colour reaches into their sheet", async () => {
+  await show(
+    <AccentProvider color="#E4572E">
+      <Sheet open onClose={jest.fn()} title="Praise">
+        <Text color="accent">Well done</Text>
+      </Sheet>
+    </AccentProvider>,
+  );
+  expect(screen.getByText('Well done')).toHaveStyle({
+    color: themeFor('meadow', 'light', '#E4572E').colors.accent,
+  });
+});
+
+test('a sheet steps aside for the lock and comes back with what was typed', async () => {
+  const onClose = jest.fn();
+  function Note() {
+    const [text, setText] = useState('');
+    return <TextField label="Note" value={text} onChangeText={setText} />;
+  }
+  const page = (locked) => (
+    <Covered value={locked}>
+      <Sheet open onClose={onClose} title="Praise">
+        <Note />
+      </Sheet>
+    </Covered>
+  );
+  await show(page(false));
+  fireEvent.changeText(screen.getByLabelText('Note'), 'You kept');
+  screen.rerender(page(true));
+  expect(screen.queryByLabelText('Note')).toBeNull();
+  screen.rerender(page(false));
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('You kept');
+  expect(onClose).not.toHaveBeenCalled();
+});
