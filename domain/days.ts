@@ -39,6 +39,8 @@ export const daysOfMonth = (month: Month) => daysFrom(`${month}-01`, `${month}-$
 export const monthsBetween = (from: Month, to: Month) => dayjs.utc(to).diff(dayjs.utc(from), 'month');
 export const addMonths = (month: Month, count: number): Month =>
   dayjs.utc(month).add(count, 'month').format('YYYY-MM');
+export const monthsFrom = (from: Month, to: Month) =>
+  Array.from({ length: monthsBetween(from, to) + 1 }, (_, index) => addMonths(from, index));
 
 export const laterOf = (a: Day, b: Day) => (a > b ? a : b);
 export const earlierOf = (a: Day, b: Day) => (a < b ? a : b);

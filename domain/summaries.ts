@@ -21,7 +21,7 @@ const statusOf = (letter = LETTERS.void) => STATUSES.get(letter) ?? 'void';
 const STRENGTH_STEP = 0.1;
 
 /** A task unmarked for longer starts afresh, so that old one-offs do not pile up in every summary. */
-const CARRY_MONTHS = 6;
+export const CARRY_MONTHS = 6;
 
 const NO_HABIT: Habit = { streak: 0, best: 0, strength: 0, done: 0 };
 

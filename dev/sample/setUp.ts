@@ -1,27 +1,10 @@
-import type { Day } from '@domain/days';
-import type { TaskFields } from '@domain/input/forms';
+import { dailyTask } from '@domain/input/taskDraft';
 import { CHILD_COLORS } from '@domain/looks';
 
 import { REWARDS } from './cast';
 import type { Dice } from './dice';
 import type { MemoryFamily } from './memoryFamily';
 import type { Shape } from './shapes';
-
-/** A plain daily task, as the editor starts one. */
-export const dailyFrom = (startDate: Day): Omit<TaskFields, 'title' | 'icon' | 'points' | 'childIds'> => ({
-  sharing: 'each',
-  repeat: 'daily',
-  date: null,
-  interval: 1,
-  weekdays: [],
-  monthDay: null,
-  startDate,
-  endDate: null,
-  dueTime: null,
-  dayPart: 'anytime',
-  steps: [],
-  trusted: false,
-});
 
 /** Adds the children, tasks and rewards. A task's `order` is its place in the shape. */
 export async function setUp(home: MemoryFamily, shape: Shape, dice: Dice) {
@@ -36,7 +19,7 @@ export async function setUp(home: MemoryFamily, shape: Shape, dice: Dice) {
   await home.run('addToPlan', {
     tasks: shape.tasks.map(({ names, odds: _odds, ...fields }) => ({
       id: dice.uuid(),
-      fields: { ...dailyFrom(home.calendar.today), ...fields, childIds: idsOf(names) },
+      fields: { ...dailyTask(idsOf(names), home.calendar.today), ...fields },
     })),
     rewards: REWARDS.map(({ names, limit = null, ...fields }) => ({
       id: dice.uuid(),

@@ -90,7 +90,7 @@ export class Books {
     const writes = [...this.slots].flatMap(([shelf, { read, written }]) =>
       [...written]
         .filter(([id, doc]) => !(read.has(id) && isDeepStrictEqual(doc, read.get(id))))
-        .map(([id, doc]): Write => ({ shelf, id, doc })),
+        .map(([id, doc]): Write => ({ shelf, id, doc, before: read.get(id) })),
     );
     const family = isDeepStrictEqual(this.family, this.familyAsRead) ? undefined : this.family;
     this.transaction.write({ family, writes, freedDeviceIds: this.freedDeviceIds });

@@ -1,8 +1,19 @@
-import type { DocumentReference, Firestore, Query as FirestoreQuery } from 'firebase-admin/firestore';
+import { isDeepStrictEqual } from 'node:util';
+
+import {
+  FieldValue,
+  type CollectionReference,
+  type DocumentData,
+  type DocumentReference,
+  type Firestore,
+  type Query as FirestoreQuery,
+  type Transaction,
+} from 'firebase-admin/firestore';
 
 import type { CollectionName, Query } from '@domain/model/collections';
 
-import type { Shelf, Shelves, Storage, StoredFamily } from './storage';
+import { devicesOf, familyRef } from '../store/refs';
+import type { Shelf, Shelves, Storage, StorageTransaction, StoredFamily } from './storage';
 
 /** Twice the default: a whole family tapping at once meets on the same few documents. */
 const MAX_ATTEMPTS = 10;
@@ -14,39 +25,55 @@ function toFirestore<C extends CollectionName>(family: DocumentReference, query:
   return query.limit ? built.limit(query.limit) : built;
 }
 
-export function firestoreStorage(db: Firestore, familyId: string, uid: string): Storage {
-  const family = db.doc(`families/${familyId}`);
-  const devices = db.collection(`accounts/${uid}/devices`);
+/** Writing only these leaves standing whatever the app has just edited directly, such as a child's name. */
+const changedFields = (before: DocumentData, after: DocumentData) =>
+  Object.fromEntries(
+    Object.entries(after).filter(([field, value]) => !isDeepStrictEqual(value, before[field])),
+  );
+
+function open(tx: Transaction, family: DocumentReference, devices: CollectionReference): StorageTransaction {
   const refOf = (shelf: Shelf, id: string) => family.collection(shelf).doc(id);
 
-  return (work) =>
-    db.runTransaction(
-      (transaction) =>
-        work({
-          family: async () => (await transaction.get(family)).data() as StoredFamily | undefined,
-          async getMany<S extends Shelf>(shelf: S, ids: string[]) {
-            const docs = await transaction.getAll(...ids.map((id) => refOf(shelf, id)));
-            return docs.filter((doc) => doc.exists).map((doc) => doc.data() as Shelves[S]);
-          },
-          async list<C extends CollectionName>(query: Query<C>) {
-            const { docs } = await transaction.get(toFirestore(family, query));
-            return docs.map((doc) => doc.data() as Shelves[C]);
-          },
-          async deviceIdsOf(childId) {
-            const { docs } = await transaction.get(devices.where('childId', '==', childId));
-            return docs.map((doc) => doc.id);
-          },
-          write(changes) {
-            if (changes.family) transaction.set(family, changes.family);
-            for (const { shelf, id, doc } of changes.writes) {
-              if (doc) transaction.set(refOf(shelf, id), doc);
-              else transaction.delete(refOf(shelf, id));
-            }
-            for (const id of changes.freedDeviceIds) {
-              transaction.update(devices.doc(id), { role: 'shared', childId: null });
-            }
-          },
-        }),
-      { maxAttempts: MAX_ATTEMPTS },
-    );
+  // Queries run beside the transaction, not in it, where the emulator would lock that collection for every
+  // family. They stay true because every write also raises this counter, which is read (and so held) first.
+  const version = family.collection('private').doc('books');
+  let versionHeld: Promise<unknown> | undefined;
+
+  return {
+    family: async () => (await tx.get(family)).data() as StoredFamily | undefined,
+
+    async getMany<S extends Shelf>(shelf: S, ids: string[]) {
+      const docs = await tx.getAll(...ids.map((id) => refOf(shelf, id)));
+      return docs.filter((doc) => doc.exists).map((doc) => doc.data() as Shelves[S]);
+    },
+
+    async list<C extends CollectionName>(query: Query<C>) {
+      await (versionHeld ??= tx.get(version));
+      const { docs } = await toFirestore(family, query).get();
+      return docs.map((doc) => doc.data() as Shelves[C]);
+    },
+
+    async deviceIdsOf(childId) {
+      const { docs } = await tx.get(devices.where('childId', '==', childId));
+      return docs.map((doc) => doc.id);
+    },
+
+    write(changes) {
+      if (changes.family) tx.set(family, changes.family);
+      if (changes.writes.length > 0) tx.set(version, { version: FieldValue.increment(1) }, { merge: true });
+      for (const { shelf, id, doc, before } of changes.writes) {
+        if (!doc) tx.delete(refOf(shelf, id));
+        else if (before) tx.update(refOf(shelf, id), changedFields(before, doc));
+        else tx.set(refOf(shelf, id), doc);
+      }
+      for (const id of changes.freedDeviceIds) tx.update(devices.doc(id), { role: 'shared', childId: null });
+    },
+  };
 }
+
+export const firestoreStorage =
+  (db: Firestore, familyId: string, uid: string): Storage =>
+  (work) =>
+    db.runTransaction((tx) => work(open(tx, familyRef(db, familyId), devicesOf(db, uid))), {
+      maxAttempts: MAX_ATTEMPTS,
+    });

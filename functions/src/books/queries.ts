@@ -1,4 +1,4 @@
-import type { Day, Month } from '@domain/days';
+import type { Day } from '@domain/days';
 import { query } from '@domain/model/collections';
 import type { DayRange } from '@domain/moves/closing';
 import type { Crossing } from '@domain/moves/milestones';
@@ -36,25 +36,6 @@ export const rowsOpenToPause = (afterId: string, to: Day, limit: number) =>
     ],
     orderBy: ['id', 'asc'],
     limit,
-  });
-
-export const summariesSince = (childId: string, month: Month) =>
-  query('summaries', {
-    where: [
-      ['childId', '==', childId],
-      ['month', '>=', month],
-    ],
-    orderBy: ['month', 'desc'],
-  });
-
-export const lastSummaryBefore = (childId: string, month: Month) =>
-  query('summaries', {
-    where: [
-      ['childId', '==', childId],
-      ['month', '<', month],
-    ],
-    orderBy: ['month', 'desc'],
-    limit: 1,
   });
 
 export const requestsSince = (day: Day) => query('requests', { where: [['date', '>=', day]] });

@@ -1,4 +1,4 @@
-import type { Day, Instant } from '@domain/days';
+import type { Day, Instant, Month } from '@domain/days';
 import type { CollectionName, Collections, Query } from '@domain/model/collections';
 import type { Family } from '@domain/model/family';
 
@@ -13,6 +13,8 @@ export type Shelf = keyof Shelves;
 export interface StoredFamily extends Family {
   /** The rows that a changed pause has yet to reach: those after this id, up to this day. */
   unsettled?: { afterId: string; to: Day } | null;
+  /** The furthest month in which a row was stored ahead of time. */
+  plannedThrough?: Month;
 }
 
 /** A document to store, or with no `doc` to delete. */
@@ -20,6 +22,8 @@ export interface Write {
   shelf: Shelf;
   id: string;
   doc: Shelves[Shelf] | undefined;
+  /** As it was read, if it was and existed. */
+  before: Shelves[Shelf] | undefined;
 }
 
 export interface Changes {

@@ -1,13 +1,12 @@
-import { dailyFrom } from '../../../dev/sample/setUp';
+import { dailyTask } from '@domain/input/taskDraft';
 
 export const childFields = (name) => ({ name, icon: 'fox', color: '#E4572E', pictureView: false });
 
 export const taskFields = (childIds, fields = {}) => ({
-  ...dailyFrom('2027-01-01'),
+  ...dailyTask(childIds, '2027-01-01'),
   title: 'Make bed',
   icon: 'bed',
   points: 5,
-  childIds,
   ...fields,
 });
 
