@@ -179,6 +179,12 @@ test('two first sign-ins at once share one account', { timeout: RACE_TIMEOUT }, 
   expect(one.uid).toBe(other.uid);
 });
 
+test('families that sign up together do not hold each other up', { timeout: RACE_TIMEOUT }, async () => {
+  const founders = await Promise.all(Array.from({ length: 20 }, () => makeFamily(server)));
+
+  expect(new Set(founders.map(({ uid }) => uid)).size).toBe(20);
+});
+
 test('past the limit of devices, the oldest makes way', async () => {
   const oldest = await signIn(server);
   for (let count = 0; count < LIMITS.devices; count++) {

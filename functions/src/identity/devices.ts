@@ -8,17 +8,13 @@ import { devicesOf } from '../store/refs';
 
 export const ownDeviceRef = ({ db, uid, device }: DeviceCall) => devicesOf(db, uid).doc(device.id);
 
-/** Past the limit the oldest device makes way. It must be the transaction's last read. */
-export async function addDevice(
+export function addDevice(
   tx: Transaction,
   { db, now }: VisitorCall,
   uid: string,
   { id, label, email, founder }: Pick<Device, 'id' | 'label' | 'email' | 'founder'>,
 ) {
-  const devices = devicesOf(db, uid);
-  const newestFirst = (await tx.get(devices)).docs.sort((a, b) => b.data().createdAt - a.data().createdAt);
-  for (const { ref } of newestFirst.slice(LIMITS.devices - 1)) tx.delete(ref);
-  tx.set(devices.doc(id), {
+  tx.set(devicesOf(db, uid).doc(id), {
     id,
     label,
     email,
@@ -28,6 +24,16 @@ export async function addDevice(
     parentUntil: 0,
     createdAt: now,
   });
+}
+
+/** Past the limit the oldest go. That need not be atomic, so sign-in holds no lock on the whole list. */
+export async function makeWayFor({ db }: VisitorCall, uid: string, deviceId: string) {
+  const { docs } = await devicesOf(db, uid).get();
+  const surplus = docs
+    .filter(({ id }) => id !== deviceId)
+    .sort((a, b) => b.data().createdAt - a.data().createdAt)
+    .slice(LIMITS.devices - 1);
+  await Promise.all(surplus.map(({ ref }) => ref.delete()));
 }
 
 export function grantParentRole(tx: Transaction, call: DeviceCall) {

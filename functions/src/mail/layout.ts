@@ -5,7 +5,7 @@ import type { Letter } from './wording/wording';
 // Each colour has a letter in it, so that no mail app mistakes one for the six-digit code.
 const STYLE = {
   page: 'margin:0;padding:32px 16px;background:#f2f5f1;color:#1d2b24;font:16px/1.5 Helvetica,Arial,sans-serif',
-  card: 'max-width:440px;margin:0 auto;padding:32px;border-radius:24px;background:#fff',
+  card: 'max-width:440px;margin:0 auto;padding:32px;border-radius:24px;background:#fff;word-break:break-word',
   brand: 'margin:0 0 24px;color:#44705f;font:bold 20px Georgia,serif',
   heading: 'margin:0 0 12px;font:bold 26px/1.2 Georgia,serif',
   code: 'margin:24px 0;padding:16px;border-radius:16px;background:#ddede2;text-align:center;font:bold 30px Menlo,Consolas,monospace;letter-spacing:5px',

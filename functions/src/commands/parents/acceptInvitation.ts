@@ -5,7 +5,7 @@ import { Refusal } from '@domain/refusals';
 import { readCaller } from '../../access';
 import type { DeviceCall, Handler } from '../../call';
 import { retireAccount } from '../../identity/closing';
-import { addDevice, signInAs } from '../../identity/devices';
+import { addDevice, makeWayFor, signInAs } from '../../identity/devices';
 import { addressRef, devicesOf, familyRef, parentRef } from '../../store/refs';
 
 /** Moves the caller's address and device to the household's account, and resolves to its uid. */
@@ -23,7 +23,7 @@ async function join(tx: Transaction, call: DeviceCall, familyId: string) {
   if (!household || status !== 'invited') throw new Refusal('invitationGone');
 
   const formerDevices = await tx.get(devicesOf(db, uid));
-  await addDevice(tx, call, household, { ...device, founder: false });
+  addDevice(tx, call, household, { ...device, founder: false });
   tx.update(addressRef(db, device.email), { uid: household, founder: false });
   tx.update(invitation.ref, { status: 'joined' });
 
@@ -35,5 +35,6 @@ async function join(tx: Transaction, call: DeviceCall, familyId: string) {
 
 export const acceptInvitation: Handler<'acceptInvitation'> = async ({ familyId }, call) => {
   const household = await call.db.runTransaction((tx) => join(tx, call, familyId));
+  await makeWayFor(call, household, call.device.id);
   return signInAs(call, household, call.device.id);
 };

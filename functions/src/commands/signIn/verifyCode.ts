@@ -6,7 +6,7 @@ import { Refusal } from '@domain/refusals';
 
 import type { Handler, VisitorCall } from '../../call';
 import { ensureAuthUser } from '../../identity/authUsers';
-import { addDevice, signInAs } from '../../identity/devices';
+import { addDevice, makeWayFor, signInAs } from '../../identity/devices';
 import { redeemCode } from '../../identity/mailedCodes';
 import type { Address } from '../../store/records';
 import { accountRef, addressRef, devicesOf } from '../../store/refs';
@@ -34,7 +34,7 @@ export const verifyCode: Handler<'verifyCode'> = async ({ email, attemptId, code
 
     const { uid, founder } = known ?? { uid: randomUUID(), founder: true };
     const deviceId = randomUUID();
-    await addDevice(tx, call, uid, { id: deviceId, label: deviceLabel, email, founder });
+    addDevice(tx, call, uid, { id: deviceId, label: deviceLabel, email, founder });
     if (!known) {
       tx.create(addressRef(call.db, email), { email, uid, founder });
       tx.create(accountRef(call.db, uid), { id: uid, familyId: null });
@@ -42,6 +42,6 @@ export const verifyCode: Handler<'verifyCode'> = async ({ email, attemptId, code
     return { uid, deviceId };
   });
 
-  await ensureAuthUser(call.auth, opened.uid);
+  await Promise.all([ensureAuthUser(call.auth, opened.uid), makeWayFor(call, opened.uid, opened.deviceId)]);
   return signInAs(call, opened.uid, opened.deviceId);
 };
