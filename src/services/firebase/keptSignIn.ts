@@ -8,28 +8,34 @@ declare module 'firebase/auth' {
 }
 
 /**
- * `firebase:authUser:<apiKey>:[DEFAULT]` becomes `firebase.authUser`. Secure storage refuses those signs,
- * and with the API key in the name an update that changed it would sign everyone out.
+ * The SDK's own key is `firebase:authUser:<apiKey>:[DEFAULT]`. Secure storage refuses those signs, and with
+ * the API key in the name an update that changed it would sign everyone out.
  */
-const secureKey = (key: string) => key.split(':').slice(0, 2).join('.');
-
 const USER_KEY = 'firebase.authUser';
+
+/** Its only other key is a probe. Were that write to fail once, the SDK would keep the sign-in in memory. */
+const isUser = (key: string) => key.startsWith('firebase:authUser:');
 
 /** The sign-in in the phone's secure storage. */
 export const keptSignIn = {
   persistence: getReactNativePersistence({
-    getItem: (key) => secureStorage.getItem(secureKey(key)),
-    setItem: (key, value) => secureStorage.setItem(secureKey(key), value),
-    // The SDK also erases the user when its server answers 503 at launch, so only `forget` may.
-    async removeItem(key) {
-      if (secureKey(key) !== USER_KEY) await secureStorage.removeItem(secureKey(key));
+    getItem: async (key) => (isUser(key) ? secureStorage.getItem(USER_KEY) : null),
+    async setItem(key, value) {
+      if (isUser(key)) await secureStorage.setItem(USER_KEY, value);
     },
+    // The SDK also erases the user when its server answers 503 at launch, so only `forget` may.
+    async removeItem() {},
   }),
 
-  /** Still there when the SDK has dropped the user on its own. */
+  /** Still there when the SDK has dropped the user on its own. Null when nothing usable is kept. */
   async refreshToken(): Promise<string | null> {
     const user = await secureStorage.getItem(USER_KEY);
-    return (user && /"refreshToken":"([^"]+)"/.exec(user)?.[1]) || null;
+    try {
+      return (JSON.parse(user ?? '') as { stsTokenManager: { refreshToken: string } }).stsTokenManager
+        .refreshToken;
+    } catch {
+      return null;
+    }
   },
 
   forget: () => secureStorage.removeItem(USER_KEY),
