@@ -60,8 +60,10 @@ export function createOfflinePin({ store, platform: { vault, newId }, serverNow 
     async check(pin: string): Promise<Outcome<Grant>> {
       const kept = await read();
       if (!vault || !kept) return OFFLINE;
-      if (kept.lockedUntil > serverNow())
-        return { ok: false, refused: { reason: 'pinLocked', until: kept.lockedUntil } };
+      // Going offline does not lift a lock that the server has set.
+      const lockedUntil = Math.max(kept.lockedUntil, store.getState().copy.family?.pinLockedUntil ?? 0);
+      if (lockedUntil > serverNow())
+        return { ok: false, refused: { reason: 'pinLocked', until: lockedUntil } };
 
       if ((await vault.digest(kept.salt + pin)) === kept.hash) {
         await write({ ...kept, failures: 0 });

@@ -19,19 +19,24 @@ export function createParentMode({ store, platform, watch }: Core, server: Serve
   let activeAt = 0;
   let renewedAt = 0;
   let leftAt = 0;
+  let locks = 0;
 
   const isUnlocked = () => store.getState().parentMode === 'unlocked';
 
-  const enter = (familyId: string | undefined, pin: string, ask: () => Promise<Outcome<Grant>>) =>
-    next(async () => {
+  function enter(familyId: string | undefined, pin: string, ask: () => Promise<Outcome<Grant>>) {
+    const locksBefore = locks;
+    return next(async () => {
       const outcome = await ask();
       if (!outcome.ok) return outcome;
       pinVersion = outcome.result.pinVersion;
       activeAt = renewedAt = platform.now();
-      store.setState({ parentMode: 'unlocked' });
+      // A parent who left before a slow answer came must not leave the door open for a child.
+      if (locks === locksBefore) store.setState({ parentMode: 'unlocked' });
+      else void giveBackRole();
       if (familyId) await offlinePin.keep(familyId, pin, outcome.result);
       return outcome;
     });
+  }
 
   const enterWith = (pin: string, ask: () => Promise<Outcome<Grant>>) =>
     enter(store.getState().copy.family?.id, pin, ask);
@@ -82,7 +87,10 @@ export function createParentMode({ store, platform, watch }: Core, server: Serve
     changePin: (input: InputOf<'changePin'>) => enterWith(input.pin, () => server.send('changePin', input)),
     resetPin: (input: InputOf<'resetPin'>) => enterWith(input.pin, () => server.send('resetPin', input)),
 
-    lock: () => leave('locked'),
+    lock() {
+      locks += 1;
+      leave('locked');
+    },
 
     /** A parent has touched the screen or a key. */
     noteActivity() {
