@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Keyboard, StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/shared/ui/Button';
 import { EmptyState } from '@/components/shared/ui/EmptyState';
@@ -28,6 +29,9 @@ export function PinScreen() {
   const roomy = useWindowDimensions().height >= ROOM_FOR_PICTURE;
   const failureText = useFailureText();
   const lock = usePinLock();
+
+  // A form under the pad may have left the keyboard up, over the keys.
+  useEffect(() => Keyboard.dismiss(), []);
 
   function toPicker() {
     // Locking drops a form under the pad, which would otherwise ask, unseen, before it lets go.
