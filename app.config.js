@@ -23,10 +23,11 @@ module.exports = {
   android: {
     package: IDENTIFIER,
     versionCode: 1,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: ACCENT },
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#DCEBDF' },
     // Expo's template and libraries ask for these; the app uses none of them.
     blockedPermissions: [
       'com.google.android.gms.permission.AD_ID',
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',

@@ -1,5 +1,5 @@
 import { readSettings } from '../src/config/settings';
-import { exportApp } from './lib/exportApp';
+import { exportPhones, exportWeb } from './lib/exportApp';
 import { fromRoot } from './lib/paths';
 import { run } from './lib/run';
 import { Problem, runScript } from './lib/script';
@@ -17,7 +17,9 @@ async function checkSettings() {
 
 runScript(async () => {
   await checkSettings();
-  console.log('Exporting for web, iOS and Android…');
-  await exportApp({ project: fromRoot(), platform: 'all', output: fromRoot('dist') });
-  console.log('The app is in dist/.');
+  console.log('Exporting for web…');
+  await exportWeb(fromRoot(), fromRoot('dist'));
+  console.log('Exporting for iOS and Android…');
+  await exportPhones(fromRoot(), fromRoot('dist/phones'));
+  console.log('The web app is in dist/, and the phone bundles are in dist/phones/.');
 });

@@ -1,5 +1,5 @@
 import { cp, rm } from 'node:fs/promises';
-import { exportApp } from './exportApp';
+import { exportWeb } from './exportApp';
 import { fromRoot } from './paths';
 
 /** Expo refuses a public folder outside the project, so the dev entry gets a copy. */
@@ -13,6 +13,6 @@ export async function exportDevEntry() {
   const output = fromRoot('dev/build/web');
   console.log('Exporting the dev entry for web…');
   await copyPublicFolder();
-  await exportApp({ project: fromRoot('dev'), platform: 'web', output });
+  await exportWeb(fromRoot('dev'), output);
   return output;
 }

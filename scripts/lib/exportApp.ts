@@ -6,18 +6,16 @@ const TREE_SHAKING = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TR
 /** Hermes ships no compiler for Linux on Arm. */
 const BYTECODE = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 
-interface Export {
-  project: string;
-  platform: 'web' | 'all';
-  output: string;
+/** Expo's stdout lists every picture and font. Its errors go to stderr. */
+const expoExport = (project: string, output: string, args: string[], env = {}) =>
+  run('expo', ['export', '--output-dir', output, ...args], { cwd: project, env, stdout: 'ignore' });
+
+export async function exportWeb(project: string, output: string) {
+  await expoExport(project, output, ['--platform', 'web'], TREE_SHAKING);
+  await addServiceWorker(output);
 }
 
-export async function exportApp({ project, platform, output }: Export) {
-  await run('expo', ['export', '--platform', platform, '--output-dir', output, ...BYTECODE], {
-    cwd: project,
-    env: TREE_SHAKING,
-    // It lists every picture and font. Errors go to stderr.
-    stdout: 'ignore',
-  });
-  await addServiceWorker(output);
+/** Without tree shaking, which is how Xcode and Gradle bundle them too. */
+export async function exportPhones(project: string, output: string) {
+  await expoExport(project, output, ['--platform', 'ios', '--platform', 'android', ...BYTECODE]);
 }

@@ -16,7 +16,7 @@ export async function writeServiceWorker(folder: string) {
     globDirectory: folder,
     globPatterns: ['**/*.*'],
     // This replaces the default, which would skip the fonts and pictures under assets/node_modules.
-    globIgnores: ['_expo/static/js/{ios,android}/**', 'metadata.json', 'sw-handover.js'],
+    globIgnores: ['metadata.json', 'sw-handover.js'],
     dontCacheBustURLsMatching: /[.-][\da-f]{32}[.@]/,
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     navigateFallback: '/index.html',

@@ -15,8 +15,8 @@ const DEV_TEXT = [
 
 const BUNDLES = {
   web: path.join(DIST, '_expo/static/js/web'),
-  iOS: path.join(DIST, '_expo/static/js/ios'),
-  Android: path.join(DIST, '_expo/static/js/android'),
+  iOS: path.join(DIST, 'phones/_expo/static/js/ios'),
+  Android: path.join(DIST, 'phones/_expo/static/js/android'),
   functions: path.join(FUNCTIONS, 'lib'),
 };
 
