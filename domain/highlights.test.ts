@@ -41,7 +41,7 @@ test.each([
   ['misses counted in scheduled days only', ['am.me.mao'], 'comeback 3'],
   ['a run across two months', ['aamaaaa'], 'bestRun 4'],
   ['a run without the report that still waits', ['aaar'], 'bestRun 3'],
-  ['a day with everything approved or excused', ['a', 'a', 'e'], 'perfectToday 2'],
+  ['a day with everything approved', ['a', 'a'], 'perfectToday 2'],
   ['yesterday, while today is open', ['ao', 'ao'], 'perfectYesterday 2'],
   ['a comeback before anything else', ['aaaaa', 'amma'], 'comeback 2'],
 ])('says %s', (_, lines, expected) => {
@@ -58,6 +58,7 @@ test.each([
   ['a run whose latest try was rejected', ['aaaax']],
   ['old news', ['aaaa..']],
   ['a day with a report still waiting', ['a', 'a', 'r']],
+  ['a day with a task excused', ['a', 'a', 'e']],
   ['a day of one task', ['a']],
 ])('says nothing of %s', (_, lines) => {
   expect(said(lines)).toBeUndefined();

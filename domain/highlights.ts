@@ -1,7 +1,7 @@
 import { addDays, dayOfMonth, daysFrom, type Day } from './days';
 import type { Child } from './model/family';
 import type { OccurrenceStatus, Summary, Task } from './model/tasks';
-import { habitOn, rateOf, statusesOn, statusOn } from './summaries';
+import { habitOn, statusesOn, statusOn } from './summaries';
 import { wallClock } from './zones';
 
 /** Something true of today or yesterday that a child would like to hear. Only approvals support one. */
@@ -41,10 +41,10 @@ function findInTask(task: Task, summaries: Summary[], days: Day[]): Finding[] {
 }
 
 function findPerfectDay(kind: Highlight['kind'], summaries: Summary[], day: Day): Finding | undefined {
-  const { approved, scheduled } = rateOf(statusesOn(summaries, day));
-  return approved === scheduled && approved >= FEWEST.inPerfectDay
-    ? { kind, day, count: approved }
-    : undefined;
+  const statuses = statusesOn(summaries, day);
+  const isPerfect =
+    statuses.length >= FEWEST.inPerfectDay && statuses.every((status) => status === 'approved');
+  return isPerfect ? { kind, day, count: statuses.length } : undefined;
 }
 
 /** Praise sent on its own, with no task's title, has said what there was to say up to its day. */

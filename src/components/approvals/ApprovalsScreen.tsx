@@ -8,6 +8,7 @@ import { SectionTitle } from '@/components/shared/ui/SectionTitle';
 import { useDecisions, type Decisions } from '@/hooks/approvals/useDecisions';
 import { selectLines, type Line } from '@/hooks/approvals/waitingItems';
 import { useClientState } from '@/hooks/useClient';
+import { useTapGuard } from '@/hooks/useTapGuard';
 import { AccentProvider } from '@/hooks/useTheme';
 import { useWide } from '@/hooks/useWide';
 import { space } from '@/theme';
@@ -21,7 +22,8 @@ const GUTTER = space.sm / 2;
 export function ApprovalsScreen() {
   const { t } = useTranslation();
   const lines = useClientState(selectLines);
-  const decisions = useDecisions();
+  const { rest, guardStyle } = useTapGuard();
+  const decisions = useDecisions(rest);
   const columns = useWide() ? 2 : 1;
   return (
     <Page
@@ -31,7 +33,7 @@ export function ApprovalsScreen() {
           keyExtractor={(line) => (line.kind === 'heading' ? line.child.id : line.row.id)}
           getItemType={(line) => line.kind}
           renderItem={({ item }) => (
-            <View style={styles.cell}>
+            <View style={[styles.cell, guardStyle]}>
               <ListLine line={item} {...decisions} />
             </View>
           )}

@@ -35,8 +35,8 @@ export function ChildWeek({ child: { id, name, icon, color, pointsBalance, heldP
       >
         <Picture id={icon} frame="avatar" size={58} />
         <View style={styles.words}>
-          <Row>
-            <Text variant="strong" style={styles.words}>
+          <Row wrap justify="space-between" style={styles.top}>
+            <Text variant="strong" style={styles.name}>
               {name}
             </Text>
             <Points value={pointsBalance} />
@@ -57,5 +57,7 @@ export function ChildWeek({ child: { id, name, icon, color, pointsBalance, heldP
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.sm },
   words: { flex: 1, gap: 4 },
+  top: { rowGap: 0 },
+  name: { maxWidth: '100%' },
   figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
 });

@@ -65,8 +65,8 @@ export function DashboardScreen() {
           }
           right={
             <>
-              <QuickActions onPraise={() => praise.open()} onPoints={points.open} />
               <WorthSaying onPraise={praise.open} />
+              <QuickActions onPraise={() => praise.open()} onPoints={points.open} />
             </>
           }
         />

@@ -10,7 +10,7 @@ import { useClient } from '@/hooks/useClient';
 import { useChild, useToday } from '@/hooks/useFamily';
 import { AccentProvider } from '@/hooks/useTheme';
 import { showToast } from '@/stores/toasts';
-import { canEnd, lengthOf } from '@domain/daysOff';
+import { canEnd } from '@domain/daysOff';
 import type { Pause } from '@domain/model/family';
 
 type Way = 'end' | 'remove';
@@ -39,7 +39,7 @@ export function PauseRow({ pause }: { pause: Pause }) {
           picture={child?.icon ?? 'house'}
           frame="avatar"
           title={name}
-          detail={`${days} · ${t('daysOff.days', { count: lengthOf(pause) })}`}
+          detail={days}
           right={ways.map((way) => (
             <Button
               key={way}

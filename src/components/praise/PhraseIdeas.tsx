@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/shared/ui/Chip';
 import { Field } from '@/components/shared/ui/Field';
-import { IconButton } from '@/components/shared/ui/IconButton';
 import { Row } from '@/components/shared/ui/Row';
 import { phrasesFor } from '@domain/praise';
 
-const SHOWN = 4;
+const SHOWN = 3;
 
 type Props = { seed: string; onChoose: (words: string) => void };
 
@@ -21,12 +20,7 @@ export function PhraseIdeas({ seed, onChoose }: Props) {
         {ideas.map((words) => (
           <Chip key={words} label={words} fill onPress={() => onChoose(words)} />
         ))}
-        <IconButton
-          tier="ghost"
-          icon="shuffle"
-          label={t('praise.otherIdeas')}
-          onPress={() => setRound(round + 1)}
-        />
+        <Chip fill icon="shuffle" label={t('praise.otherIdeas')} onPress={() => setRound(round + 1)} />
       </Row>
     </Field>
   );

@@ -13,7 +13,8 @@ import { createDrafts } from './drafts';
 import { useUndoDecision } from './useUndoDecision';
 import type { WaitingItem } from './waitingItems';
 
-export function useDecisions() {
+/** `onSend` is called as the rows are about to go. */
+export function useDecisions(onSend: () => void) {
   const { t } = useTranslation();
   const client = useClient();
   const { undo } = useUndoDecision();
@@ -37,6 +38,7 @@ export function useDecisions() {
       return showToast({ tone: 'warning', text });
     }
 
+    onSend();
     haptics[approve ? 'celebrate' : 'choose']();
     const decisions = items.map((item) => decisionOn(item, approve));
     const { decided, refused, failure } = await decideInBatches(client.decide, decisions);

@@ -11,11 +11,14 @@ import type { ItemRef } from '@domain/model/points';
 /** These would meet every later item too, and pass by themselves. */
 const INTERRUPTIONS: Failure['reason'][] = ['offline', 'parentModeNeeded'];
 
+const PROGRESS_EVERY = 10;
+
 /** One at a time, since they all move the same few balances. */
-async function undoEach(server: Server, items: ItemRef[]) {
+async function undoEach(server: Server, items: ItemRef[], onProgress: (left: number) => void) {
   let undone = 0;
   let failure: Failure | undefined;
   for (const [index, { kind, id, revision }] of items.entries()) {
+    if (items.length > 1 && index % PROGRESS_EVERY === 0) onProgress(items.length - index);
     const outcome = await server.send('undoDecision', { kind, id, revision });
     if (outcome.ok) undone += 1;
     else failure = outcome.refused;
@@ -35,9 +38,9 @@ export function useUndoDecision() {
   /** Each item names the revision that its decision left. True if all were undone. */
   async function undo(items: ItemRef[]): Promise<boolean> {
     setBusy(true);
-    if (items.length > 1)
-      showToast({ tone: 'neutral', text: t('approvals.undoing', { count: items.length }) });
-    const { undone, failure, left } = await undoEach(server, items);
+    const { undone, failure, left } = await undoEach(server, items, (count) =>
+      showToast({ tone: 'neutral', text: t('approvals.undoing', { count }) }),
+    );
     setBusy(false);
     if (!failure) {
       showToast({ tone: 'success', text: t('approvals.undone', { count: undone }) });
