@@ -13,11 +13,12 @@ export async function refreshRowsOf(books: Books, taskId: string) {
   books.save('occurrences', ...reckonStored(await books.get('tasks', taskId), staying, books.calendar));
 }
 
-/** Taking or freeing a shared chore changes what the siblings' stored rows show. */
-async function refreshSiblingsOf(books: Books, { taskId, date }: Occurrence) {
-  const task = await books.get('tasks', taskId);
-  if (!isShared(task) || date < books.today) return;
-  books.save('occurrences', ...reckonStored(task, await everyChildsRow(books, taskId, date), books.calendar));
+/** A freed row follows its task again. On a shared chore a claim also changes what the siblings' rows show. */
+async function refreshAround(books: Books, row: Occurrence) {
+  if (row.date < books.today) return;
+  const task = await books.get('tasks', row.taskId);
+  const rows = isShared(task) ? await everyChildsRow(books, task.id, row.date) : [row];
+  books.save('occurrences', ...reckonStored(task, rows, books.calendar));
 }
 
 /** Enters a move in the books, with what follows from it. */
@@ -31,7 +32,7 @@ export async function enter(books: Books, outcome: Outcome) {
   if (row) {
     const before = await books.get('occurrences', row.id);
     books.save('occurrences', row);
-    if (isClaimed(row) !== (before !== undefined && isClaimed(before))) await refreshSiblingsOf(books, row);
+    if (isClaimed(row) !== (before !== undefined && isClaimed(before))) await refreshAround(books, row);
   }
   if (task) {
     books.save('tasks', task);

@@ -11,9 +11,8 @@ export const actOnTask: BookCommand<'actOnTask'> = async (action, call) => {
   const { row, moved } = await withBooks(call, async (books) => {
     const card = await readCard(books, action);
     const acted = applyChildAction({ ...action, at: Math.min(action.at, books.now) }, card);
-    const outcome = acted.moved ? applyTrust({ ...card, row: acted.row }) : { row: acted.row };
-    await enter(books, outcome);
-    return { ...acted, ...outcome };
+    await enter(books, acted.moved ? applyTrust({ ...card, row: acted.row }) : { row: acted.row });
+    return { row: (await readCard(books, action)).row, moved: acted.moved };
   });
   if (moved && row.status === 'reported') await call.announce('report');
   return row;

@@ -27,6 +27,13 @@ test('a report delivered again after its undo stays undone', async () => {
   expect((await home.report(task, mia, MONDAY, id)).status).toBe('open');
 });
 
+test("an undone report is worth the task's points as they are now", async () => {
+  const { home, task, mia } = await makeHome();
+  await home.report(task, mia);
+  await home.edit(task, { points: 9 });
+  expect(await home.act('undo', task, mia)).toMatchObject({ status: 'open', points: 9 });
+});
+
 test('parents are told once of a report that waits, and a fast clock cannot date it ahead', async () => {
   const { home, task, mia } = await makeHome();
   const trusted = await home.addTask([mia], { trusted: true });
