@@ -1,4 +1,4 @@
-import type { Day, Month } from '@domain/days';
+import type { Day, Instant, Month } from '@domain/days';
 import { query } from '@domain/model/collections';
 
 /** Every query the app makes of a family. A test holds each against the indexes. */
@@ -18,6 +18,7 @@ export const queries = {
   reports: () => query('occurrences', { where: [['status', '==', 'reported']], limit: 400 }),
   pendingRequests: () => query('requests', { where: [['status', '==', 'pending']] }),
   requestsFrom: (day: Day) => query('requests', { where: [['date', '>=', day]] }),
+  requestsDecidedSince: (time: Instant) => query('requests', { where: [['decidedAt', '>=', time]] }),
   summariesFrom: (month: Month) => query('summaries', { where: [['month', '>=', month]] }),
   summariesOf: (month: Month) => query('summaries', { where: [['month', '==', month]] }),
 

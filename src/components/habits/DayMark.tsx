@@ -1,0 +1,25 @@
+import { View } from 'react-native';
+
+import { Icon } from '@/components/shared/ui/Icon';
+import { makeStyles } from '@/hooks/useTheme';
+import type { HabitDay } from '@domain/habitDays';
+
+/** A square as wide as its parent. Each outcome has a shape of its own, so colour is never needed. */
+export function DayMark({ outcome }: Pick<HabitDay, 'outcome'>) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.mark, outcome !== 'free' && styles[outcome]]}>
+      {outcome === 'missed' ? <Icon name="close" size={12} color="muted" /> : null}
+      {outcome === 'free' ? <View style={styles.dot} /> : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  mark: { width: '100%', aspectRatio: 1, alignItems: 'center', justifyContent: 'center', borderRadius: 6 },
+  done: { backgroundColor: colors.accent },
+  missed: { backgroundColor: colors.neutralTint },
+  pending: { borderWidth: 2, borderColor: colors.accent },
+  excused: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.outline },
+  dot: { width: 3, height: 3, borderRadius: 2, backgroundColor: colors.outline },
+}));

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/shared/ui/Text';
+import { useFormat } from '@/i18n/useFormat';
+import { weekdayOf } from '@domain/days';
+import { countOf, type HabitDay } from '@domain/habitDays';
+
+import { DayMark } from './DayMark';
+
+const DAYS_IN_ROW = 14;
+
+/** Two weeks to a row, so that a column is one weekday. Today is the last square. */
+export function HabitGrid({ days }: { days: HabitDay[] }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const upper = days.slice(0, DAYS_IN_ROW);
+  const spoken = t('habits.spokenGrid', {
+    done: countOf(days, 'done'),
+    missed: countOf(days, 'missed'),
+    excused: countOf(days, 'excused'),
+    pending: countOf(days, 'pending'),
+  });
+  return (
+    <View accessible role="img" aria-label={spoken} style={styles.grid}>
+      <View style={styles.row}>
+        {upper.map(({ day }) => (
+          <Text key={day} variant="caption" center maxFontSizeMultiplier={1.2} style={styles.cell}>
+            {format.weekday(weekdayOf(day), 'narrow')}
+          </Text>
+        ))}
+      </View>
+      {[upper, days.slice(DAYS_IN_ROW)].map((row, index) => (
+        <View key={index} style={styles.row}>
+          {row.map(({ day, outcome }) => (
+            <View key={day} style={styles.cell}>
+              <DayMark outcome={outcome} />
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { gap: 4 },
+  row: { flexDirection: 'row', gap: 4 },
+  cell: { flex: 1 },
+});
