@@ -4,6 +4,7 @@ import type { Calendar } from '../calendar';
 import { dayOfMonth, earlierOf, laterOf, type Day } from '../days';
 import type { Task } from '../model/tasks';
 import { childrenDue, nextDates } from '../schedule';
+import { changedFields } from './changedFields';
 import { taskFields, type TaskFields } from './forms';
 
 /** What the task editor holds. `custom` shows the interval, the start and the end. */
@@ -35,10 +36,11 @@ export const dailyTask = (childIds: string[], today: Day): TaskFields => ({
   trusted: false,
 });
 
+const fieldsOf = (task: Task) =>
+  Object.fromEntries(Object.entries(task).filter(([name]) => name in taskFields.shape)) as TaskFields;
+
 export function openDraft({ task, childIds, today }: DraftSetting): TaskDraft {
-  const blank = dailyTask(childIds.length === 1 ? childIds : [], today);
-  const stored = Object.entries(task ?? {}).filter(([name]) => name in blank);
-  const fields: TaskFields = { ...blank, ...Object.fromEntries(stored) };
+  const fields = task ? fieldsOf(task) : dailyTask(childIds.length === 1 ? childIds : [], today);
   const { repeat, interval, startDate, endDate } = fields;
   return {
     ...fields,
@@ -77,6 +79,13 @@ export const taskDraftSchema = (setting: DraftSetting) =>
 
 const { repeat, date, interval, weekdays, monthDay, startDate, endDate } = taskFields.shape;
 const scheduleFields = z.object({ repeat, date, interval, weekdays, monthDay, startDate, endDate });
+
+/** Lays the editor's changes over the task as it is now. A schedule is taken whole or not at all. */
+export function mergeEdit(opened: Task | undefined, entered: TaskFields, live: Task): TaskFields {
+  const changed = changedFields<TaskFields>(opened, entered);
+  const isRescheduled = Object.keys(changed).some((name) => name in scheduleFields.shape);
+  return { ...fieldsOf(live), ...changed, ...(isRescheduled && scheduleFields.parse(entered)) };
+}
 
 /** The dates that saving the draft would give, and who is due on each. */
 export function previewDates(draft: TaskDraft, setting: DraftSetting, count: number) {

@@ -7,7 +7,7 @@ import { ItemRow } from '@/components/shared/ui/ItemRow';
 import { Page } from '@/components/shared/ui/Page';
 import { ScreenHeader } from '@/components/shared/ui/ScreenHeader';
 import { SectionTitle } from '@/components/shared/ui/SectionTitle';
-import { useLeave } from '@/hooks/plan/useClosingAction';
+import { useLeave } from '@/hooks/plan/useLeave';
 import { useChild, useChildren } from '@/hooks/useFamily';
 import { AccentProvider } from '@/hooks/useTheme';
 
@@ -22,7 +22,11 @@ export function StartersScreen() {
   const child = useChild(chosenId);
 
   if (child) {
-    return <StarterPack key={child.id} child={child} onDone={first ? () => router.dismissTo('/') : leave} />;
+    return (
+      <AccentProvider color={child.color}>
+        <StarterPack key={child.id} child={child} onDone={first ? () => router.dismissTo('/') : leave} />
+      </AccentProvider>
+    );
   }
   return (
     <Page width="narrow">

@@ -35,6 +35,11 @@ export function WhenCard({ isNew }: { isNew: boolean }) {
     repeat.onChange(value);
   }
 
+  function chooseStart(day: Day) {
+    clearErrors('endDate');
+    start.onChange(day);
+  }
+
   function chooseKind(kind: (typeof KINDS)[number]) {
     custom.onChange(kind === 'more');
     if (kind !== 'more') chooseRepeat(kind);
@@ -65,7 +70,12 @@ export function WhenCard({ isNew }: { isNew: boolean }) {
       ) : null}
       {custom.value ? (
         <>
-          <DateField {...start} label={t('plan.task.start')} min={isNew ? today : undefined} />
+          <DateField
+            {...start}
+            label={t('plan.task.start')}
+            min={isNew ? today : undefined}
+            onChange={chooseStart}
+          />
           <DateField
             {...end}
             label={t('plan.task.end')}

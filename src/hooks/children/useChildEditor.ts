@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { freshLook } from '@domain/freshLook';
+import { changedFields } from '@domain/input/changedFields';
 import { childFields, type ChildFields } from '@domain/input/forms';
 import type { Child } from '@domain/model/family';
 
-import { changedFields } from '../plan/changedFields';
 import { useClosingAction } from '../plan/useClosingAction';
 import { useAction } from '../useAction';
 import { useClient, useClientState } from '../useClient';

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { changedFields } from '@domain/input/changedFields';
 import type { RewardFields } from '@domain/input/forms';
 import { openRewardDraft, rewardDraftSchema } from '@domain/input/rewardDraft';
 import type { Reward } from '@domain/model/points';
@@ -8,7 +9,6 @@ import type { Reward } from '@domain/model/points';
 import { useClient } from '../useClient';
 import { useChildren, useRewards } from '../useFamily';
 import { useSchemaForm } from '../useSchemaForm';
-import { changedFields } from './changedFields';
 import { useClosingAction } from './useClosingAction';
 
 export function useRewardEditor(reward: Reward | undefined) {

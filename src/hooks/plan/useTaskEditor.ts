@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TaskFields } from '@domain/input/forms';
-import { openDraft, taskDraftSchema } from '@domain/input/taskDraft';
+import { mergeEdit, openDraft, taskDraftSchema } from '@domain/input/taskDraft';
 import type { Task } from '@domain/model/tasks';
 
 import { useClient } from '../useClient';
@@ -17,6 +17,7 @@ export function useTaskEditor(edited: Task | undefined) {
   const { server, newId } = useClient();
   const { today, weekStart } = useCalendar();
   const childIds = useChildren().map(({ id }) => id);
+  const [opened] = useState(edited);
   const [draftId] = useState(() => newId());
   // A new task exists already if the answer to an earlier save was lost.
   const created = useTask(draftId);
@@ -30,7 +31,7 @@ export function useTaskEditor(edited: Task | undefined) {
   async function store(fields: TaskFields) {
     if (!task) return server.send('addToPlan', { tasks: [{ id: draftId, fields }], rewards: [] });
     const { id, revision, archived } = task;
-    const outcome = await server.send('editTask', { id, revision, fields });
+    const outcome = await server.send('editTask', { id, revision, fields: mergeEdit(opened, fields, task) });
     if (!outcome.ok || !archived) return outcome;
     return server.send('archiveTask', { id, revision: revision + 1, archived: false });
   }
