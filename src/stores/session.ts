@@ -50,9 +50,11 @@ export function createSession({ store, backend }: Core, { server, copyKeeper, qu
     const deviceId = await (await backend()).deviceId().catch(() => null);
     const { copy, identity, session } = store.getState();
     if (!deviceId) return store.setState({ offline: true });
-    if (uid !== announcedUid || identity?.deviceId === deviceId) return;
-    const isAnotherSignIn = session !== 'signedIn' || (identity?.deviceId ?? copy.device?.id) !== deviceId;
-    if (isAnotherSignIn) await wipe('signedIn');
+    // A device that accepts an invitation keeps its id and changes account.
+    const before = identity ?? { uid: copy.account?.id, deviceId: copy.device?.id };
+    const isSameSignIn = session === 'signedIn' && before.uid === uid && before.deviceId === deviceId;
+    if (uid !== announcedUid || (identity && isSameSignIn)) return;
+    if (!isSameSignIn) await wipe('signedIn');
     store.setState({ identity: { uid, deviceId } });
   }
 
