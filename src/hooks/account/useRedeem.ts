@@ -11,28 +11,31 @@ import { showToast } from '@/stores/toasts';
 import { transferFields } from '@domain/input/accountForms';
 
 /** Outside the screen, which the gate takes down and puts up again while the family's data arrives. */
-const useStage = create<'typing' | 'asked' | 'moved'>(() => 'typing');
+const useMove = create<{ deviceId?: string; stage: 'typing' | 'asked' | 'moved' }>(() => ({
+  stage: 'typing',
+}));
 
 export function useRedeem() {
   const { t } = useTranslation();
   const { session } = useClient();
   const { control, handleSubmit } = useSchemaForm(transferFields, { code: '' });
   const { run, errors, clearErrors } = useFormAction();
-  const stage = useStage();
+  const deviceId = useClientState((state) => state.copy.device?.id);
+  const stage = useMove((move) => (move.deviceId === deviceId ? move.stage : 'typing'));
   const familyIsHere = useClientState(selectPhase) === 'ready';
 
   useEffect(() => {
     if (stage !== 'moved' || !familyIsHere) return;
-    useStage.setState('typing');
+    useMove.setState({ stage: 'typing' });
     showToast({ text: t('account.redeem.done'), tone: 'success' });
     if (router.canDismiss()) router.dismissAll();
     router.replace('/');
   }, [stage, familyIsHere, t]);
 
   async function redeem(code: string) {
-    useStage.setState('asked');
+    useMove.setState({ deviceId, stage: 'asked' });
     const outcome = await session.redeemTransfer(code);
-    useStage.setState(outcome.ok ? 'moved' : 'typing');
+    useMove.setState({ stage: outcome.ok ? 'moved' : 'typing' });
     return outcome;
   }
 
