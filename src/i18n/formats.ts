@@ -8,6 +8,7 @@ const PATTERNS = {
   dayMonth: { day: 'numeric', month: 'short' },
   dayWithYear: { day: 'numeric', month: 'long', year: 'numeric' },
   month: { month: 'long', year: 'numeric' },
+  monthName: { month: 'long' },
   narrow: { weekday: 'narrow' },
   short: { weekday: 'short' },
   long: { weekday: 'long' },
@@ -46,6 +47,8 @@ export function createFormats(locale: string, uses24hourClock: boolean | null, t
     dayWithYear: writeDay('dayWithYear'),
     /** `YYYY-MM` as "January 2027". */
     month: (month: string) => write('month', Date.parse(`${month}-01`)),
+    /** "January" */
+    monthName: (month: string) => write('monthName', Date.parse(`${month}-01`)),
     /** Weekday 0 is Sunday, as 1 January 2023 was. */
     weekday: (weekday: number, width: 'narrow' | 'short' | 'long' = 'long') =>
       write(width, Date.UTC(2023, 0, 1 + weekday)),
