@@ -5,7 +5,7 @@ import { StatusPill } from '@/components/shared/ui/StatusPill';
 import type { Decisions } from '@/hooks/approvals/useDecisions';
 import { useWhenText } from '@/hooks/approvals/useWhenText';
 import type { WaitingReport } from '@/hooks/approvals/waitingItems';
-import { useStoredTask } from '@/hooks/useStoredTask';
+import { useTaskOf } from '@/hooks/history/useTaskOf';
 import { useFormat } from '@/i18n/useFormat';
 import { pointsFor } from '@domain/points';
 
@@ -15,8 +15,8 @@ export function ReportCard({ item, ...decisions }: Decisions & { item: WaitingRe
   const { t } = useTranslation();
   const { signed } = useFormat();
   const { row, child } = item;
-  const { task, isDeleted } = useStoredTask(row.taskId);
-  const title = isDeleted ? t('approvals.deletedTask') : row.title;
+  const { state, task } = useTaskOf(row.taskId);
+  const title = state === 'deleted' ? t('history.deletedTask') : row.title;
   const when = useWhenText(row.date, row.reportedAt);
   const points = task ? pointsFor(task, child.id) : row.points;
   const worth =

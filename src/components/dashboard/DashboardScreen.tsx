@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { GraduationHint } from '@/components/habits/GraduationHint';
 import { PointsSheet } from '@/components/praise/PointsSheet';
 import { PraiseSheet } from '@/components/praise/PraiseSheet';
 import { Button } from '@/components/shared/ui/Button';
@@ -61,6 +62,7 @@ export function DashboardScreen() {
               {children.map((child) => (
                 <ChildWeek key={child.id} child={child} />
               ))}
+              <GraduationHint />
             </>
           }
           right={
