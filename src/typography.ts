@@ -2,7 +2,7 @@ import { DMSans_400Regular } from '@expo-google-fonts/dm-sans/400Regular';
 import { DMSans_500Medium } from '@expo-google-fonts/dm-sans/500Medium';
 import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
 import { Fraunces_700Bold } from '@expo-google-fonts/fraunces/700Bold';
-import { Platform, type TextStyle } from 'react-native';
+import { PixelRatio, Platform, type TextStyle } from 'react-native';
 
 export const FONT_FILES = { DMSans_400Regular, DMSans_500Medium, DMSans_700Bold, Fraunces_700Bold };
 
@@ -39,3 +39,9 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+export const longestWord = (text: string) => Math.max(...text.split(' ').map((word) => word.length));
+
+/** Roughly the least room in which a row's title breaks no word. */
+export const roomForTitle = (title: string) =>
+  Math.max(84, longestWord(title) * 9) * PixelRatio.getFontScale();

@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 import { PixelRatio, View } from 'react-native';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
 import { radius, space } from '@/theme';
+import { longestWord } from '@/typography';
 import { Text } from './Text';
 
 type Props = { label: string; title: string; detail?: string; right?: ReactNode; children?: ReactNode };
-
-const longestWord = (text: string) => Math.max(...text.split(' ').map((word) => word.length));
 
 export function HeaderCard({ label, title, detail, right, children }: Props) {
   const styles = useStyles();

@@ -1,10 +1,11 @@
 import type { PictureId } from '@domain/pictures';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio, View } from 'react-native';
+import { View } from 'react-native';
 import { makeStyles } from '@/hooks/useTheme';
 import { useFormat } from '@/i18n/useFormat';
 import { radius, space } from '@/theme';
+import { roomForTitle } from '@/typography';
 import { Icon } from './Icon';
 import { Picture } from './Picture';
 import { cardSurface } from './surfaces';
@@ -41,6 +42,7 @@ export function ItemRow({
   children,
 }: Props) {
   const styles = useStyles();
+  const mainStyle = [styles.main, { flexBasis: 62 + roomForTitle(title) }];
   const main = (
     <>
       <Picture id={picture} frame={frame} size={frame === 'plain' ? 40 : 52} />
@@ -54,12 +56,12 @@ export function ItemRow({
   return (
     <View role="group" aria-label={title} style={[styles.row, !plain && styles.card]}>
       {onPress ? (
-        <Tappable aria-label={spokenLabel} onPress={onPress} style={styles.main}>
+        <Tappable aria-label={spokenLabel} onPress={onPress} style={mainStyle}>
           {main}
           {right ? null : <Icon name="chevron-forward" color="muted" />}
         </Tappable>
       ) : (
-        <View style={styles.main}>{main}</View>
+        <View style={mainStyle}>{main}</View>
       )}
       {right ? <View style={styles.right}>{right}</View> : null}
       {children ? <View style={styles.below}>{children}</View> : null}
@@ -90,7 +92,6 @@ const useStyles = makeStyles((theme) => ({
     gap: space.sm,
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 62 + 84 * PixelRatio.getFontScale(),
     borderRadius: radius.md,
   },
   words: { flex: 1, gap: 2 },
