@@ -26,6 +26,8 @@ export function usePagedList<C extends CollectionName>(query: Query<C>) {
       enabled: canFetch,
       networkMode: 'always',
       retry: false,
+      // A finite time would leave a timer holding the rows after the screen has gone.
+      gcTime: Infinity,
     },
     cache,
   );
