@@ -45,7 +45,7 @@ test('Plan: a task is made with every option, reordered, archived, restored and 
   await expect(field(page, 'Step 2')).toHaveAccessibleDescription('Use at most 60 characters.');
   await expect(page.getByText('Choose at least one child.')).toBeVisible();
 
-  await page.goBack();
+  await page.evaluate(() => history.back());
   await button(page, 'Keep editing').click();
   await field(page, 'Title').fill(title);
   await field(page, 'Step 2').fill('Rinse');

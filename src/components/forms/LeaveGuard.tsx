@@ -1,10 +1,11 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { ConfirmSheet } from '@/components/shared/ui/ConfirmSheet';
+import { useInFront } from '@/components/shared/ui/useInFront';
 
 /**
  * Asks before its screen is left with unsaved changes. A form that has saved may turn `when` off and
@@ -13,22 +14,34 @@ import { ConfirmSheet } from '@/components/shared/ui/ConfirmSheet';
 export function LeaveGuard({ when }: { when: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [held, setHeld] = useState<NavigationAction | null>(null);
+  const inFront = useInFront();
+  const [held, setHeld] = useState<{ leave: () => void } | null>(null);
   const [discarded, setDiscarded] = useState(false);
   const guarding = when && !discarded;
 
-  usePreventRemove(guarding, ({ data }) => setHeld(data.action));
+  // Under the PIN pad nobody would see the question, and the pad's own way out has to work.
+  usePreventRemove(guarding && inFront, ({ data }) =>
+    setHeld({ leave: () => navigation.dispatch(data.action) }),
+  );
 
   useEffect(() => {
-    if (held && !guarding) navigation.dispatch(held);
-  }, [held, guarding, navigation]);
+    if (!guarding) held?.leave();
+  }, [held, guarding]);
 
+  // The router asks no nested screen about a browser's Back, reload or close.
   useEffect(() => {
     if (Platform.OS !== 'web' || !guarding) return;
-    const ask = (event: Event) => event.preventDefault();
-    window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
-  }, [guarding]);
+    const listening = new AbortController();
+    const { signal } = listening;
+    const holdBack = (event: NavigateEvent) => {
+      if (event.navigationType !== 'traverse' || !event.cancelable || !inFront) return;
+      event.preventDefault();
+      setHeld({ leave: () => window.navigation.traverseTo(event.destination.key) });
+    };
+    window.addEventListener('beforeunload', (event) => event.preventDefault(), { signal });
+    window.navigation?.addEventListener('navigate', holdBack, { signal });
+    return () => listening.abort();
+  }, [guarding, inFront]);
 
   return (
     <ConfirmSheet
