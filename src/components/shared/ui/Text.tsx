@@ -16,7 +16,7 @@ export function Text({ variant = 'body', color, bold, center, style, ...rest }: 
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       maxFontSizeMultiplier={typography[variant].fontSize > 20 ? 1.5 : 2}
-      style={[variants[variant], inks[ink], bold && styles.bold, center && styles.center, style]}
+      style={[styles.text, variants[variant], inks[ink], bold && styles.bold, center && styles.center, style]}
       {...rest}
     />
   );
@@ -25,6 +25,8 @@ export function Text({ variant = 'body', color, bold, center, style, ...rest }: 
 const variants = StyleSheet.create(typography);
 
 const styles = StyleSheet.create({
+  // In a row, a browser lets one long word overflow unless the text may be narrower than it.
+  text: { minWidth: 0 },
   bold: { fontFamily: fonts.bold },
   center: { textAlign: 'center', maxWidth: '100%' },
 });
