@@ -13,7 +13,7 @@ import { cleanAddress, cleanCode, cleanNumber, withoutInvisible } from './typing
 
 const cleaned = (clean: (typed: string) => string) => z.string(problem('required')).check(z.overwrite(clean));
 
-export function optionalText(max: number) {
+function optionalText(max: number) {
   const fits = (value: string) =>
     value.length <= max * CODE_UNITS_PER_CHARACTER && countGraphemes(value) <= max;
   return cleaned((typed) => (withoutInvisible(typed).trim() ? typed.trim() : '')).check(

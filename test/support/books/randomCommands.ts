@@ -29,11 +29,15 @@ export function randomCommands(home, { pick, chance, uuid }) {
     trusted: chance(0.3),
   });
 
+  const rejected = () => home.all('occurrences').filter(({ status }) => status === 'rejected');
+
+  /** A fresh card, one that was acted on, or a sibling's card for the same chore. */
   function card(...offsets) {
     const task = any('tasks');
     const childId = (chance(0.9) && pick(task.childIds)) || any('children').id;
     const fresh = { taskId: task.id, childId, date: day(...offsets) };
-    const key = keyOf((chance(0.35) && pick(home.all('occurrences').slice(-8))) || fresh);
+    const touched = (chance(0.5) && pick(rejected())) || pick(home.all('occurrences').slice(-8));
+    const key = keyOf(touched ? pick([fresh, fresh, touched, { ...touched, childId }]) : fresh);
     return { ...key, revision: home.row(key.taskId, key.childId, key.date)?.revision ?? 0 };
   }
 
@@ -70,7 +74,7 @@ export function randomCommands(home, { pick, chance, uuid }) {
     cancelRequest: [2, () => named(any('requests'))],
     seeMoments: [1, () => ({ childId: any('children').id, ids: some(home.all('moments')).map(({ id }) => id) })],
     decide: [10, () => ({ decisions: some(items('reported', 'pending')).map((item) => verdict(item, chance(0.6), note())) })],
-    undoDecision: [7, () => refOf(pick(items('approved', 'rejected', 'granted', 'declined').slice(-8)) ?? any('requests'))],
+    undoDecision: [7, () => refOf(pick(chance(0.3) ? rejected() : items('approved', 'granted', 'declined').slice(-8)) ?? any('requests'))],
     recordTask: [5, () => ({ ...card(0, 0, -1, -2, -35, 1), note: note() })],
     excuse: [5, () => ({ ...card(0, -1, 1, 2, 40), excused: chance(0.7) })],
     adjustPoints: [3, () => ({ id: uuid(), fields: { childId: any('children').id, direction: pick(['give', 'take']), points: pick([4, 15]), note: 'Because' } })],
