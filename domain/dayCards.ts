@@ -20,7 +20,7 @@ export interface DayCard
   unsent: boolean;
 }
 
-export interface FamilyDay {
+interface FamilyDay {
   /** Every child's, in the order of the day. */
   rows: ShownOccurrence[];
   tasks: Map<string, Task>;
@@ -75,8 +75,6 @@ export function progressOf(cards: Standing[]) {
   const stage = left > 0 ? 'busy' : done > 0 ? 'allDone' : isExcused ? 'dayOff' : 'free';
   return { done, left, total: done + left, stage } as const;
 }
-
-export type Progress = ReturnType<typeof progressOf>;
 
 export const partOfDayAt = (time: Time): Exclude<DayPart, 'anytime'> =>
   time < '12:00' ? 'morning' : time < '18:00' ? 'afternoon' : 'evening';

@@ -45,8 +45,13 @@ export function NewsCard() {
         />
       </Row>
       <View role="status" aria-live="polite" style={styles.lines}>
-        {lines.map(({ id, picture, headline, quote, points }) => (
-          <Message key={id} picture={picture} text={quote ?? headline} detail={quote && headline}>
+        {lines.map(({ id, picture, headline, quote, isPraise, points }) => (
+          <Message
+            key={id}
+            picture={picture}
+            text={(isPraise && quote) || headline}
+            detail={isPraise ? headline : quote}
+          >
             {points === 0 ? null : (
               <StatusPill
                 label={format.signed(points)}

@@ -5,6 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/shared/ui/Card';
 import { Text } from '@/components/shared/ui/Text';
 import { space } from '@/theme';
+import { longestWord } from '@/typography';
+
+const LETTERS_THAT_FIT = 9;
 
 export const FACE_SIZES = { upright: 100, flat: 56 };
 
@@ -27,7 +30,11 @@ export function Tile({ shape, name, state, face, end, onPress, children }: Props
     <Card label={state ? t('picker.tile', { name, state }) : name} onPress={onPress} style={styles[shape]}>
       {face}
       <View style={styles[`${shape}Words`]}>
-        <Text variant="name" center={shape === 'upright'} style={styles.name}>
+        <Text
+          variant="name"
+          center={shape === 'upright'}
+          style={[styles.name, longestWord(name) > LETTERS_THAT_FIT && styles.longName]}
+        >
           {name}
         </Text>
         {children}
@@ -43,4 +50,5 @@ const styles = StyleSheet.create({
   flat: { flexDirection: 'row', alignItems: 'center', paddingRight: space.lg },
   flatWords: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: 4 },
   name: { maxWidth: '100%' },
+  longName: { fontSize: 17 },
 });

@@ -4,11 +4,14 @@ import { Message } from '@/components/moments/Message';
 import { ReadAloud } from '@/components/moments/ReadAloud';
 import { Card } from '@/components/shared/ui/Card';
 import { useMomentLook } from '@/hooks/moments/useMomentLook';
-import { useFamily } from '@/hooks/useFamily';
+import { useFamily, useToday } from '@/hooks/useFamily';
 import { makeStyles } from '@/hooks/useTheme';
 import { useFormat } from '@/i18n/useFormat';
+import { daysBetween } from '@domain/days';
 import type { Moment } from '@domain/model/points';
 import { wallClock } from '@domain/zones';
+
+const DAYS_WITHOUT_YEAR = 180;
 
 /** Words of praise, or in gold a milestone or a graduation. */
 export const Keepsake = memo(function Keepsake({ moment }: { moment: Moment }) {
@@ -16,7 +19,9 @@ export const Keepsake = memo(function Keepsake({ moment }: { moment: Moment }) {
   const format = useFormat();
   const { timeZone } = useFamily();
   const { picture, headline, quote } = useMomentLook()(moment);
-  const day = format.dayWithYear(wallClock(timeZone, moment.createdAt).day);
+  const date = wallClock(timeZone, moment.createdAt).day;
+  const day =
+    daysBetween(date, useToday()) < DAYS_WITHOUT_YEAR ? format.dayMonth(date) : format.dayWithYear(date);
   const text = quote ?? headline;
 
   return (

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { ParentNote } from '@/components/family/ParentNote';
 import { PictureCard } from '@/components/family/PictureCard';
 import { PictureStatus } from '@/components/family/PictureStatus';
 import { IconButton } from '@/components/shared/ui/IconButton';
+import { Text } from '@/components/shared/ui/Text';
 import { useCardActions } from '@/hooks/today/useCardActions';
 import { useCardFacts } from '@/hooks/today/useCardFacts';
 import type { DayCard } from '@domain/dayCards';
@@ -25,7 +25,7 @@ const LOOKS = {
 export const TaskPicture = memo(function TaskPicture({ card }: { card: DayCard }) {
   const { t } = useTranslation();
   const { forward, undo, guardStyle, showsSteps } = useCardActions(card);
-  const { facts, advice } = useCardFacts(card);
+  const { run, terms, advice } = useCardFacts(card);
   const { status } = card;
 
   return (
@@ -33,10 +33,16 @@ export const TaskPicture = memo(function TaskPicture({ card }: { card: DayCard }
       picture={card.icon}
       title={card.title}
       points={card.points}
-      detail={<CardWords card={card} facts={facts} />}
-      spoken={[card.takenBy && facts, advice, ...(showsSteps ? card.steps : [])]}
+      detail={<CardWords card={card} run={run} />}
+      spoken={[card.takenBy && terms, advice, ...(showsSteps ? card.steps : [])]}
+      corner={undo && { ...undo, label: undo.spokenLabel }}
       style={guardStyle}
     >
+      {terms ? (
+        <Text variant="detail" color={card.overdue ? 'warning' : undefined} center>
+          {terms}
+        </Text>
+      ) : null}
       {advice ? <ParentNote text={advice} /> : null}
       {showsSteps ? <Steps card={card} /> : null}
       {card.unsent ? <PendingSync /> : null}
@@ -51,9 +57,6 @@ export const TaskPicture = memo(function TaskPicture({ card }: { card: DayCard }
       {status === 'open' || status === 'rejected' ? null : (
         <PictureStatus {...LOOKS[status]} label={t(`today.status.${status}`)} />
       )}
-      {undo ? <IconButton {...undo} label={undo.spokenLabel} tier="ghost" style={styles.undo} /> : null}
     </PictureCard>
   );
 });
-
-const styles = StyleSheet.create({ undo: { position: 'absolute', top: 0, left: 0 } });

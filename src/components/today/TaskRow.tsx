@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { OccurrencePill } from '@/components/family/OccurrencePill';
 import { ParentNote } from '@/components/family/ParentNote';
@@ -13,39 +13,48 @@ import { Text } from '@/components/shared/ui/Text';
 import { useCardActions } from '@/hooks/today/useCardActions';
 import { useCardFacts } from '@/hooks/today/useCardFacts';
 import { radius, space, target } from '@/theme';
-import { typography } from '@/typography';
+import { roomForTitle, typography } from '@/typography';
 import { isToDo, type DayCard } from '@domain/dayCards';
 
 import { CardWords } from './CardWords';
 import { PendingSync } from './PendingSync';
 import { Steps } from './Steps';
 
+const PICTURE_SIZE = 52;
+
 export const TaskRow = memo(function TaskRow({ card }: { card: DayCard }) {
   const { t } = useTranslation();
   const { forward, undo, guardStyle, showsSteps } = useCardActions(card);
-  const { facts, advice } = useCardFacts(card);
+  const { run, terms, advice } = useCardFacts(card);
   const { title, icon, points, status } = card;
-  const lead = points > 0 && (facts || undo || isToDo(card) ? `${points} · ` : points);
+  const lead = points > 0 && (run || isToDo(card) ? `${points} · ` : points);
 
   return (
     <Card label={title} style={[styles.card, guardStyle]}>
-      <View style={styles.main}>
-        <Picture id={icon} frame="tile" />
-        <View style={styles.words}>
-          <Text variant="strong">{title}</Text>
-          <View style={styles.line}>
-            {lead ? <Picture id="star" size={17} label={t('common.pointsLabel')} /> : null}
-            {card.graduated ? <Picture id="graduationCap" size={17} /> : null}
-            <Text variant="detail" style={styles.facts}>
-              {lead}
-              <CardWords card={card} facts={facts} />
-            </Text>
-            {undo ? (
-              <Tappable aria-label={undo.spokenLabel} onPress={undo.onPress} style={styles.undo}>
-                <Text variant="detail" style={styles.link}>
-                  {undo.label}
-                </Text>
-              </Tappable>
+      <View style={styles.top}>
+        <View style={[styles.main, { flexBasis: PICTURE_SIZE + space.sm + roomForTitle(title) }]}>
+          <Picture id={icon} frame="tile" size={PICTURE_SIZE} />
+          <View style={styles.words}>
+            <Text variant="strong">{title}</Text>
+            <View style={styles.line}>
+              {lead ? <Picture id="star" size={17} label={t('common.pointsLabel')} /> : null}
+              {card.graduated ? <Picture id="graduationCap" size={17} /> : null}
+              <Text variant="detail" style={styles.facts}>
+                {lead}
+                <CardWords card={card} run={run} />
+              </Text>
+              {undo ? (
+                <Tappable aria-label={undo.spokenLabel} onPress={undo.onPress} style={styles.undo}>
+                  <Text variant="detail" style={styles.link}>
+                    {undo.label}
+                  </Text>
+                </Tappable>
+              ) : null}
+            </View>
+            {terms ? (
+              <Text variant="detail" color={card.overdue ? 'warning' : undefined}>
+                {terms}
+              </Text>
             ) : null}
           </View>
         </View>
@@ -54,6 +63,7 @@ export const TaskRow = memo(function TaskRow({ card }: { card: DayCard }) {
             <Button
               {...forward}
               size="large"
+              icon={status === 'open' ? forward.icon : undefined}
               tier={status === 'open' ? 'primary' : 'secondary'}
               style={styles.button}
             />
@@ -72,20 +82,16 @@ export const TaskRow = memo(function TaskRow({ card }: { card: DayCard }) {
 });
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 11 },
-  main: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  words: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 84 * PixelRatio.getFontScale(),
-    justifyContent: 'center',
-    gap: 2,
-    minHeight: target.large,
-  },
+  card: { flexGrow: 1, paddingVertical: 11 },
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  // Takes all the spare room beside the button, which so grows only on a line of its own.
+  main: { flexDirection: 'row', flexGrow: 1000, flexShrink: 1, alignItems: 'center', gap: space.sm },
+  words: { flex: 1, justifyContent: 'center', gap: 2, minHeight: target.large },
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: 4 },
   facts: { flexShrink: 1 },
   // A full-sized target that takes only a line's height.
   undo: {
+    alignItems: 'center',
     justifyContent: 'center',
     minWidth: target.regular,
     minHeight: target.regular,
@@ -93,6 +99,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm,
   },
   link: { textDecorationLine: 'underline' },
-  end: { gap: 2, maxWidth: '100%', marginLeft: 'auto' },
-  button: { paddingHorizontal: space.md },
+  end: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    maxWidth: '100%',
+    minHeight: target.large,
+  },
+  button: { alignSelf: 'stretch', paddingHorizontal: space.md },
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { SwitchProfile } from '@/components/family/SwitchProfile';
 import { HeaderCard } from '@/components/shared/ui/HeaderCard';
@@ -9,6 +10,7 @@ import { useSavings } from '@/hooks/rewards/useSavings';
 import { useProgress } from '@/hooks/today/useProgress';
 import { useClientState } from '@/hooks/useClient';
 import { selectTime } from '@/stores/selectors';
+import { space } from '@/theme';
 import { partOfDayAt } from '@domain/dayCards';
 import type { Child } from '@domain/model/family';
 
@@ -25,7 +27,6 @@ export function TodayHeader({ child }: { child: Child }) {
       count: savings.missing,
       title: savings.reward.title,
     });
-  const line = [progress, goal].filter(Boolean).join(' · ');
 
   return (
     <HeaderCard
@@ -39,7 +40,21 @@ export function TodayHeader({ child }: { child: Child }) {
       }
     >
       {progress ? <ProgressBar label={progress} value={done} max={total} /> : null}
-      {line && !child.pictureView ? <Text variant="detail">{line}</Text> : null}
+      {(progress || goal) && !child.pictureView ? (
+        <View style={styles.lines}>
+          {progress ? <Text variant="detail">{progress}</Text> : null}
+          {goal ? (
+            <Text variant="detail" style={styles.goal}>
+              {goal}
+            </Text>
+          ) : null}
+        </View>
+      ) : null}
     </HeaderCard>
   );
 }
+
+const styles = StyleSheet.create({
+  lines: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
+  goal: { flexShrink: 1 },
+});

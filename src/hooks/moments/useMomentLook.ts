@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Moment } from '@domain/model/points';
+import { hasPraise } from '@domain/moves/outcome';
 import type { PictureId } from '@domain/pictures';
 
 const PICTURES: Partial<Record<Moment['kind'], PictureId>> = {
@@ -23,6 +24,7 @@ export function useMomentLook() {
   return (moment: Moment) => ({
     picture: PICTURES[moment.kind] ?? moment.icon ?? 'star',
     headline: headlineOf(moment),
+    isPraise: hasPraise(moment),
     quote: moment.note && t('today.quote', { note: moment.note }),
   });
 }

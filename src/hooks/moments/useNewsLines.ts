@@ -19,6 +19,7 @@ export function useNewsLines() {
       points: bundled.reduce((sum, { points }) => sum + points, 0),
       picture: 'clap',
       headline: t('today.moments.approvals', { count: bundled.length }),
+      isPraise: false,
       quote: null,
     });
   };

@@ -3,21 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/useFormat';
 import { isRun, isToDo, type DayCard } from '@domain/dayCards';
 
-/** The words on a card besides its title and status. */
+/** The words on a card besides its title and status; null where there are none. */
 export function useCardFacts(card: DayCard) {
   const { t } = useTranslation();
   const format = useFormat();
   const { status, takenBy, sharing, dueTime, overdue, graduated, streak, note } = card;
-  const toDo = isToDo(card);
+  // A report leaves the terms in place, so that the card keeps its height.
+  const isUnderWay = isToDo(card) || status === 'reported';
 
-  const facts = [
+  const terms = [
     takenBy && t('today.takenBy', { name: takenBy }),
-    toDo && sharing !== 'each' && t(`today.${sharing}`),
-    toDo && dueTime && t(overdue ? 'today.late' : 'today.dueBy', { time: format.time(dueTime) }),
+    isUnderWay && dueTime && t(overdue ? 'today.late' : 'today.dueBy', { time: format.time(dueTime) }),
+    isUnderWay && sharing !== 'each' && t(`today.${sharing}`),
     graduated && t('today.graduated'),
-    isRun(card) && (toDo || status === 'approved') && t('today.streak', { count: streak }),
   ];
+  const showsRun = isRun(card) && (isToDo(card) || status === 'approved');
   const advice = note ? t('today.quote', { note }) : t('today.anotherGo');
 
-  return { facts: facts.filter(Boolean).join(' · '), advice: status === 'rejected' ? advice : null };
+  return {
+    run: showsRun ? t('today.streak', { count: streak }) : null,
+    terms: terms.filter(Boolean).join(' · ') || null,
+    advice: status === 'rejected' ? advice : null,
+  };
 }

@@ -11,7 +11,7 @@ export function useScreenfuls<Item>(items: Item[], screenful = CARDS_IN_VIEW) {
     if (!hasMore) return;
     const frame = requestAnimationFrame(() => startTransition(() => setCount(count + screenful)));
     return () => cancelAnimationFrame(frame);
-  }, [hasMore, count]);
+  }, [hasMore, count, screenful]);
 
   return hasMore ? items.slice(0, count) : items;
 }
