@@ -3,7 +3,7 @@ import { FUNCTIONS_URL } from '../../dev/localServices';
 import { expect, test } from './support/fixtures';
 import { createHousehold, PIN } from './support/household';
 import { nextCode } from './support/inbox';
-import { button, expectPicker, field, heading, openParent, openTab, signIn, tapPin } from './support/steps';
+import { button, expectPicker, field, openParent, openTab, signIn, tapPin } from './support/steps';
 
 const PARENT_ROUTES = readdirSync(`${__dirname}/../../app/(app)/(family)/parent`, { recursive: true })
   .filter((file) => file.endsWith('.tsx') && !file.includes('_layout'))
