@@ -1,15 +1,14 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { EditorNotice } from '@/components/plan/EditorNotice';
 import { PlanList } from '@/components/plan/PlanList';
+import { Columns } from '@/components/shared/ui/Columns';
 import { EmptyState } from '@/components/shared/ui/EmptyState';
 import { Page } from '@/components/shared/ui/Page';
 import { useHabits } from '@/hooks/habits/useHabits';
 import { useChild } from '@/hooks/useFamily';
 import { AccentProvider } from '@/hooks/useTheme';
-import { space } from '@/theme';
 
 import { HabitCard } from './HabitCard';
 import { HabitsHeader } from './HabitsHeader';
@@ -31,11 +30,15 @@ export function HabitsScreen() {
             data={habits}
             renderRow={(habit) => <HabitCard habit={habit} child={child} />}
             ListHeaderComponent={
-              <View style={styles.header}>
-                <HabitsHeader child={child} />
-                <TrendChart weeks={trend} name={child.name} />
-                {habits.length > 0 ? <Legend /> : null}
-              </View>
+              <Columns
+                left={<HabitsHeader child={child} />}
+                right={
+                  <>
+                    <TrendChart weeks={trend} name={child.name} />
+                    {habits.length > 0 ? <Legend /> : null}
+                  </>
+                }
+              />
             }
             ListEmptyComponent={
               <EmptyState
@@ -55,5 +58,3 @@ export function HabitsScreen() {
     </AccentProvider>
   );
 }
-
-const styles = StyleSheet.create({ header: { gap: space.sm } });

@@ -6,6 +6,7 @@ import { Button } from '@/components/shared/ui/Button';
 import { Card } from '@/components/shared/ui/Card';
 import { HeaderCard } from '@/components/shared/ui/HeaderCard';
 import { IconButton } from '@/components/shared/ui/IconButton';
+import { Row } from '@/components/shared/ui/Row';
 import { useClientState } from '@/hooks/useClient';
 import { useTasks, useToday } from '@/hooks/useFamily';
 import { useFormat } from '@/i18n/useFormat';
@@ -30,14 +31,15 @@ export function MonthCalendar({ month, summaries, onTurn, chosen, onChoose }: Pr
   const today = useToday();
   const tasks = useTasks();
   const offline = useClientState((state) => state.offline);
-  const name = useFormat().month(month);
+  const format = useFormat();
+  const year = month.slice(0, 4);
   return (
     <View style={styles.stack}>
       <HeaderCard
-        label={t('history.label')}
-        title={name}
+        label={today.startsWith(year) ? t('history.label') : year}
+        title={format.monthName(month)}
         right={
-          <>
+          <Row gap="xs">
             <IconButton
               icon="chevron-back"
               label={t('history.previousMonth')}
@@ -48,10 +50,10 @@ export function MonthCalendar({ month, summaries, onTurn, chosen, onChoose }: Pr
               label={t('history.nextMonth')}
               onPress={() => onTurn(addMonths(month, 1))}
             />
-          </>
+          </Row>
         }
       />
-      <Card label={name} aria-busy={!summaries && !offline} style={styles.card}>
+      <Card label={format.month(month)} aria-busy={!summaries && !offline} style={styles.card}>
         <MonthGrid
           month={month}
           busy={busyDays(month, summaries ?? [], tasks, today)}
