@@ -1,8 +1,9 @@
 import type { Day, Instant, Month } from '@domain/days';
-import { query } from '@domain/model/collections';
+import { query, type CollectionName } from '@domain/model/collections';
 
 /** Every query the app makes of a family. A test holds each against the indexes. */
 export const queries = {
+  pageOf: <C extends CollectionName>(from: C, limit: number) => query(from, { limit }),
   children: () => query('children'),
   rewards: () => query('rewards'),
   parents: () => query('parents'),
@@ -12,6 +13,7 @@ export const queries = {
   /** At most 30 ids. */
   tasksById: (ids: string[]) => query('tasks', { where: [['id', 'in', ids]] }),
 
+  occurrences: (limit: number) => query('occurrences', { orderBy: ['date', 'desc'], limit }),
   occurrencesFrom: (day: Day) => query('occurrences', { where: [['date', '>=', day]] }),
   occurrencesOn: (day: Day) => query('occurrences', { where: [['date', '==', day]] }),
   /** The oldest first; more appear as these are decided. */
