@@ -62,3 +62,5 @@ jest.mock('expo-network', () => ({
   getNetworkStateAsync: jest.fn(async () => ({ isConnected: true, isInternetReachable: true })),
   addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),
 }));
+
+jest.mock('expo-notifications', () => jest.requireActual('./support/notificationCentre'));

@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 
 import { UiRoot } from '@/components/shared/ui/UiRoot';
+import { useDeviceWipe } from '@/hooks/settings/useDeviceWipe';
 import { useClient, useClientState } from '@/hooks/useClient';
 import { ThemeProvider } from '@/hooks/useTheme';
 import { usePreferences } from '@/stores/preferences';
@@ -16,6 +17,7 @@ export function RootFrame({ children }: { children: ReactNode }) {
   const { parentMode } = useClient();
   const palette = useClientState((state) => state.copy.family?.palette ?? PALETTES[0]);
   const scheme = usePreferences((preferences) => preferences.scheme);
+  useDeviceWipe();
 
   useEffect(() => {
     const timer = setTimeout(loadLaterScreens, LOAD_REST_AFTER);
