@@ -4,7 +4,7 @@ import { keychain } from './support/keychain';
 import { connectFirebase } from '@/services/firebase/connect';
 
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => jest.requireActual('./support/keychain').keychain);
-jest.mock('firebase/firestore', () => ({ getFirestore() {} }));
+jest.mock('firebase/firestore', () => ({ getFirestore() {}, setLogLevel() {} }));
 
 const UID = randomUUID();
 const DEVICE = randomUUID();
