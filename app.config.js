@@ -23,7 +23,7 @@ module.exports = {
   android: {
     package: IDENTIFIER,
     versionCode: 1,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#DCEBDF' },
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#DDEDE2' },
     // Expo's template and libraries ask for these; the app uses none of them.
     blockedPermissions: [
       'com.google.android.gms.permission.AD_ID',

@@ -35,8 +35,11 @@ export class SharedClock {
   }
 }
 
-/** Playwright fast-forwards by a 32-bit number of milliseconds, under 25 days. */
-const LONGEST_JUMP = 2 ** 31 - 1;
+/**
+ * Timers move by at most this, enough for the wait until midnight; only the date moves further. Once
+ * fast-forwards add up to 25 days, Playwright's timers overflow and stop in each newly loaded page.
+ */
+const LONGEST_JUMP = 26 * 60 * 60 * 1000;
 
 async function jump({ clock }: BrowserContext, milliseconds: number, target: number) {
   if (milliseconds > LONGEST_JUMP) await clock.setSystemTime(target - LONGEST_JUMP);
