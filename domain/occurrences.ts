@@ -12,11 +12,15 @@ export const isClaimed = ({ status }: Pick<Occurrence, 'status'>) =>
   status === 'reported' || status === 'approved';
 
 /** The sibling's row that holds a shared chore's one claim for the day. */
-export const rivalClaim = (task: Task, { childId, date }: OccurrenceKey, rows: Occurrence[]) =>
+export const rivalClaim = (
+  task: Pick<Task, 'sharing'>,
+  { taskId, childId, date }: OccurrenceKey,
+  rows: Occurrence[],
+) =>
   task.sharing === 'each'
     ? undefined
     : rows.find(
-        (row) => row.taskId === task.id && row.date === date && row.childId !== childId && isClaimed(row),
+        (row) => row.taskId === taskId && row.date === date && row.childId !== childId && isClaimed(row),
       );
 
 export const termsOf = (task: Task, childId: string) => ({

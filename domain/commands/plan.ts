@@ -17,10 +17,10 @@ export const planCommands = {
   setCalendar: command('parent', { timeZone: field.timeZone, weekStart: field.weekday }),
   addPause: command('parent', { id, fields: pauseFields }, ['childGone', 'tooLongAgo', 'tooManyPauses']),
   /** `keepPast` ends it as of yesterday; otherwise its past days count again. */
-  endPause: command('parent', { id, keepPast: z.boolean() }),
+  endPause: command('parent', { id, keepPast: z.boolean() }, ['changed']),
 
   addChild: command('parent', { id, fields: childFields }, ['tooManyChildren']),
-  deleteChild: command('parent', { id }),
+  deleteChild: command('parent', { id }, ['childGone']),
 
   /** One from an editor, or a whole starter pack. An id that exists already is left as it is. */
   addToPlan: command(
@@ -40,9 +40,9 @@ export const planCommands = {
     'changed',
     'tooManyTasks',
   ]),
-  deleteTask: command('parent', { id }),
+  deleteTask: command('parent', { id }, ['taskGone']),
   /** The tasks of one part of the day, in their new order. */
-  orderTasks: command('parent', { ids: field.setOf(id, LIMITS.tasks) }),
+  orderTasks: command('parent', { ids: field.setOf(id, LIMITS.tasks) }, ['taskGone']),
   handOverTurn: command('parent', { id, revision, date: day, childId: id }, [
     'taskGone',
     'childGone',
@@ -57,5 +57,5 @@ export const planCommands = {
     'childGone',
     'changed',
   ]),
-  deleteReward: command('parent', { id }),
+  deleteReward: command('parent', { id }, ['rewardGone']),
 };

@@ -97,13 +97,16 @@ export function recordDone(card: Card & Situation, { revision, note }: Omit<Verd
 }
 
 /** A report goes back to Approvals. What a parent recorded unasked goes back to how it was. */
-export function undoReportDecision(card: Card & Situation, revision: number): Outcome {
-  const { row, child, task, rows, calendar, now } = card;
+export function undoReportDecision(
+  card: Card & Situation & Pick<Task, 'sharing'>,
+  revision: number,
+): Outcome {
+  const { row, child, sharing, rows, calendar, now } = card;
   // A child's second try also clears a rejection, and is not this undo.
   const isUndone = row.status === 'reported' || (row.decidedAt === null && !row.wasRejected);
   if (isRepeat(row, revision, isUndone)) return {};
   if (row.decidedAt === null) throw new Refusal('changed');
-  if (isRejected(row) && task && rivalClaim(task, row, rows)) throw new Refusal('taken');
+  if (isRejected(row) && rivalClaim({ sharing }, row, rows)) throw new Refusal('taken');
 
   const status = row.reportedAt === null ? 'open' : 'reported';
   const undone = settle(revise(row, { status, pointsAwarded: 0, decidedAt: null, praise: null }), calendar);

@@ -31,16 +31,21 @@ export async function everyChildsRow(books: Books, taskId: string, date: Day) {
   );
 }
 
-export async function readCard(books: Books, key: OccurrenceKey): Promise<Card & Situation> {
+export async function readCard(
+  books: Books,
+  key: OccurrenceKey,
+): Promise<Card & Situation & Pick<Task, 'sharing'>> {
   const [task, child, ownRow] = await Promise.all([
     books.get('tasks', key.taskId),
     books.get('children', key.childId),
     books.getMany('occurrences', [occurrenceId(key)]),
   ]);
-  const rows = isShared(task) ? await everyChildsRow(books, task.id, key.date) : ownRow;
+  const sharing = (task ?? (await books.get('tombstones', key.taskId)))?.sharing ?? 'each';
+  const rows = sharing === 'each' ? ownRow : await everyChildsRow(books, key.taskId, key.date);
   const situation = { task, rows, calendar: books.calendar };
   return {
     ...situation,
+    sharing,
     child: orRefuse(child, 'childGone'),
     row: orRefuse(findOccurrence(key, situation), 'taskGone'),
     now: books.now,

@@ -1,11 +1,19 @@
 import type { Day, Instant, Month } from '@domain/days';
 import type { CollectionName, Collections, Query } from '@domain/model/collections';
 import type { Family } from '@domain/model/family';
+import type { Task } from '@domain/model/tasks';
+
+interface Tombstone {
+  id: string;
+  deletedAt: Instant;
+  /** A task's. Its rows outlive it, and a shared chore still has only one claim a day. */
+  sharing?: Task['sharing'];
+}
 
 /** What the server keeps under a family: all that the owner reads, and a little of its own. */
 export interface Shelves extends Collections {
   /** The ids of deleted things, so that a creation delivered twice cannot bring one back. */
-  tombstones: { id: string; deletedAt: Instant };
+  tombstones: Tombstone;
 }
 
 export type Shelf = keyof Shelves;

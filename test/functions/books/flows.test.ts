@@ -116,11 +116,11 @@ test("another family's ids change nothing in either family", async () => {
     ['archiveTask', { ...theirTask, archived: true }, 'taskGone'],
     ['handOverTurn', { ...theirTask, date: TODAY, childId: own.mia }, 'taskGone'],
     ['graduate', { ...theirTask, childId: mia, graduated: true }, 'taskGone'],
-    // What is not there counts as deleted already.
-    ['deleteTask', { id: task }, null],
-    ['deleteReward', { id: reward }, null],
-    ['deleteChild', { id: mia }, null],
-    ['orderTasks', { ids: [id, task] }, null],
+    ['deleteTask', { id: task }, 'taskGone'],
+    ['deleteReward', { id: reward }, 'rewardGone'],
+    ['deleteChild', { id: mia }, 'childGone'],
+    ['orderTasks', { ids: [task, own.task] }, 'taskGone'],
+    ['endPause', { id, keepPast: false }, 'changed'],
   ]) {
     expect(await own.parent.refusal(name, input), name).toBe(refusal);
   }

@@ -1,14 +1,15 @@
 import { pastPartOf } from '@domain/moves/pauses';
 
-import { leaveTombstone } from '../../books/tombstones';
+import { checkWereDeleted, leaveTombstone } from '../../books/tombstones';
 import { changePauses } from '../../books/upkeep';
 import { withBooks, type BookCommand } from '../../books/withBooks';
 
 export const endPause: BookCommand<'endPause'> = ({ id, keepPast }, call) =>
-  withBooks(call, (books) => {
+  withBooks(call, async (books) => {
     const { family, today } = books;
     const ended = family.pauses.find((pause) => pause.id === id);
-    if (!ended || (keepPast && ended.to < today)) return;
+    if (!ended) return checkWereDeleted(books, [id], 'changed');
+    if (keepPast && ended.to < today) return;
 
     const kept = keepPast ? pastPartOf(ended, today) : undefined;
     const pauses = family.pauses.flatMap((pause) => (pause === ended ? (kept ?? []) : pause));

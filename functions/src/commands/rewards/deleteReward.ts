@@ -3,7 +3,7 @@ import { decideRequest } from '@domain/moves/requests';
 import { enter } from '../../books/enter';
 import { readWish } from '../../books/lookups';
 import { allChildren, pendingRequestsFor } from '../../books/queries';
-import { deleteForGood } from '../../books/tombstones';
+import { checkWereDeleted, deleteForGood } from '../../books/tombstones';
 import { withBooks, type BookCommand } from '../../books/withBooks';
 
 export const deleteReward: BookCommand<'deleteReward'> = ({ id }, call) =>
@@ -13,7 +13,7 @@ export const deleteReward: BookCommand<'deleteReward'> = ({ id }, call) =>
       books.list(allChildren()),
       books.list(pendingRequestsFor(id)),
     ]);
-    if (!reward) return;
+    if (!reward) return checkWereDeleted(books, [id], 'rewardGone');
 
     deleteForGood(books, 'rewards', id);
     const savers = children.filter((child) => child.goalRewardId === id);

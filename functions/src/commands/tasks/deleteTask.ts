@@ -1,11 +1,12 @@
 import { refreshRowsOf } from '../../books/enter';
-import { deleteForGood } from '../../books/tombstones';
+import { checkWereDeleted, deleteTaskForGood } from '../../books/tombstones';
 import { withBooks, type BookCommand } from '../../books/withBooks';
 
 /** Its history stays, and so does a report that waits for a parent. */
 export const deleteTask: BookCommand<'deleteTask'> = ({ id }, call) =>
   withBooks(call, async (books) => {
-    if (!(await books.get('tasks', id))) return;
-    deleteForGood(books, 'tasks', id);
+    const task = await books.get('tasks', id);
+    if (!task) return checkWereDeleted(books, [id], 'taskGone');
+    deleteTaskForGood(books, task);
     await refreshRowsOf(books, id);
   });
