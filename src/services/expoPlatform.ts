@@ -12,6 +12,11 @@ export const expoPlatform: Platform = {
   now: () => Date.now(),
   newId: randomUUID,
 
+  after(milliseconds, callback) {
+    const timer = setTimeout(callback, milliseconds);
+    return () => clearTimeout(timer);
+  },
+
   watchNetwork(listener) {
     const tell = (state: NetworkState) => listener(state.isConnected !== false);
     // The listener sends no first value.

@@ -20,6 +20,8 @@ export interface Platform {
   /** Secure storage. Browsers have none. */
   vault: Vault | null;
   now(): number;
+  /** Calls back once. Timers sleep with the device and ignore changes to its clock. */
+  after(milliseconds: number, callback: () => void): Stop;
   newId(): string;
   /** A hint only: connected Wi-Fi may be dead. */
   watchNetwork(listener: (connected: boolean) => void): Stop;

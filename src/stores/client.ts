@@ -75,7 +75,7 @@ export function createClient({ loadBackend, pushNotifier }: Services, platform: 
       const copy = await copyKeeper.read();
       if (copy) {
         store.setState({ copy, now: platform.now() + copy.clockOffset });
-        await Promise.all([queue.load(copy.family.id), offlinePin.refresh()]);
+        await Promise.all([queue.load(), offlinePin.refresh()]);
       }
       store.setState({ session: copy ? 'signedIn' : 'unknown' });
     },
@@ -90,7 +90,7 @@ export function createClient({ loadBackend, pushNotifier }: Services, platform: 
         core.watch((state) => state.identity, queue.flush),
         core.watch(
           (state) => state.copy.family?.id,
-          (familyId) => familyId && queue.load(familyId).then(queue.flush),
+          (familyId) => familyId && queue.loadWithoutCopy().then(queue.flush),
         ),
       );
       backend().catch(() => store.setState({ offline: true }));

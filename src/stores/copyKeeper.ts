@@ -1,3 +1,4 @@
+import type { Stop } from '@/services/backend';
 import { isWhole, savedCopyIn, type FamilyCopy } from '@/services/savedCopy';
 
 import { inTurn } from './inTurn';
@@ -11,13 +12,20 @@ export function createCopyKeeper({ store, platform, watch }: Core) {
   const saved = savedCopyIn(platform.storage);
   const next = inTurn();
   let written: FamilyCopy | null = null;
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let cancelSave: Stop | undefined;
 
   const save = () =>
     next(async () => {
-      const { copy } = store.getState();
-      if (isWhole(copy)) written = (await saved.write(copy, written)) ? copy : null;
+      const { copy, unsavedActions } = store.getState();
+      // The queue has the first claim on any room that comes free.
+      if (!isWhole(copy) || unsavedActions.length > 0) return;
+      written = (await saved.write(copy, written)) ? copy : null;
     });
+
+  function saveSoon() {
+    cancelSave?.();
+    cancelSave = platform.after(written ? SAVE_AFTER : 0, save);
+  }
 
   return {
     read: async () => (written = await saved.read()),
@@ -30,17 +38,12 @@ export function createCopyKeeper({ store, platform, watch }: Core) {
 
     run() {
       const stops = [
-        watch(
-          (state) => state.copy,
-          () => {
-            clearTimeout(timer);
-            timer = setTimeout(save, written ? SAVE_AFTER : 0);
-          },
-        ),
+        watch((state) => state.copy, saveSoon),
+        watch((state) => state.unsavedActions, saveSoon),
         watch((state) => state.inFront, save),
       ];
       return () => {
-        clearTimeout(timer);
+        cancelSave?.();
         stops.forEach((stop) => stop());
       };
     },

@@ -17,12 +17,21 @@ import {
 } from './selectors';
 import { withNewer } from './sharing';
 
+/** As one text, which stays the same when only a balance changes. */
+const selectChildIds = derive([selectChildren], (children) => children.map(({ id }) => id).join());
+
+/** A late answer can bring a row of a child deleted since, whose claim would block a shared chore. */
+const selectStoredRows = derive(
+  [(state) => selectCopy(state).occurrences, selectChildIds],
+  (rows, childIds) => rows.filter((row) => childIds.includes(row.childId)),
+);
+
 /** Stored rows of unclosed days, as they will be once the queue has been sent. */
 const selectKnownRows = derive(
-  [(state) => selectCopy(state).occurrences, (state) => state.queue, selectTasksById, selectCalendar],
-  (stored, queue, tasks, calendar) =>
+  [selectStoredRows, (state) => state.queue, selectChildIds, selectTasksById, selectCalendar],
+  (stored, queue, childIds, tasks, calendar) =>
     queue.reduce((rows, { action, refused }) => {
-      if (refused) return rows;
+      if (refused || !childIds.includes(action.childId)) return rows;
       try {
         return withNewer(rows, [
           applyChildAction(action, { task: tasks.get(action.taskId), rows, calendar }).row,

@@ -79,11 +79,11 @@ interface Events {
 const RELISTEN_AFTER = 3000;
 
 /** Keeps the copy fresh with bounded listeners, for as long as someone is signed in. */
-export function runFeeds({ store, watch }: Core, backend: Backend, events: Events): Stop {
+export function runFeeds({ store, platform, watch }: Core, backend: Backend, events: Events): Stop {
   const running = new Map<Part, { feed: string | Source; stop: Stop }>();
   let arrived: Arrived = {};
-  let applying: ReturnType<typeof setTimeout> | undefined;
-  let relistening: ReturnType<typeof setTimeout> | undefined;
+  let cancelApply: Stop | undefined;
+  let cancelRelisten: Stop | undefined;
   let familyIsFresh = false;
 
   function apply() {
@@ -95,6 +95,12 @@ export function runFeeds({ store, watch }: Core, backend: Backend, events: Event
     reconcile();
   }
 
+  /** What it last brought goes too, or that could land on a device that has been wiped since. */
+  function drop(part: Part) {
+    running.delete(part);
+    delete arrived[part];
+  }
+
   function listen(part: Part, feed: string | Source) {
     let wasLive = false;
     const observer = {
@@ -102,18 +108,18 @@ export function runFeeds({ store, watch }: Core, backend: Backend, events: Event
         wasLive = true;
         arrived = { ...arrived, [part]: value };
         // One transaction reaches several listeners, each in a task of its own. Show it as one change.
-        clearTimeout(applying);
-        applying = setTimeout(apply);
+        cancelApply?.();
+        cancelApply = platform.after(0, apply);
       },
       stalled() {
         if (wasLive) events.inDoubt();
         wasLive = false;
       },
       ended() {
-        running.delete(part);
+        drop(part);
         events.inDoubt();
-        clearTimeout(relistening);
-        relistening = setTimeout(reconcile, RELISTEN_AFTER);
+        cancelRelisten?.();
+        cancelRelisten = platform.after(RELISTEN_AFTER, reconcile);
       },
     };
     const stop =
@@ -125,8 +131,7 @@ export function runFeeds({ store, watch }: Core, backend: Backend, events: Event
     for (const [part, { feed, stop }] of running) {
       if (dequal(feed, wanted[part])) continue;
       stop();
-      running.delete(part);
-      delete arrived[part];
+      drop(part);
     }
   }
 
@@ -144,7 +149,7 @@ export function runFeeds({ store, watch }: Core, backend: Backend, events: Event
   return () => {
     stops.forEach((stop) => stop());
     keepOnly({});
-    clearTimeout(applying);
-    clearTimeout(relistening);
+    cancelApply?.();
+    cancelRelisten?.();
   };
 }

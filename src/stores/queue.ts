@@ -1,114 +1,103 @@
-import { savedQueueIn, type QueuedAction } from '@/services/savedQueue';
+import type { QueuedAction } from '@/services/savedQueue';
 import type { ChildAction, OccurrenceKey } from '@domain/model/tasks';
 import { occurrenceId } from '@domain/occurrences';
 
 import type { CopyKeeper } from './copyKeeper';
 import { inTurn } from './inTurn';
+import { createQueueKeeper } from './queueKeeper';
 import type { Server } from './server';
 import { withNewer } from './sharing';
-import type { ClientState, Core } from './state';
-
-const without = ({ queue, unsavedActions }: ClientState, id: string) => ({
-  queue: queue.filter((entry) => entry.action.id !== id),
-  unsavedActions: unsavedActions.filter((other) => other !== id),
-});
+import type { Core } from './state';
 
 /** A child's actions are saved, shown, sent, and removed only on the server's answer, online or not. */
-export function createQueue({ store, platform, serverNow }: Core, server: Server, copyKeeper: CopyKeeper) {
-  const saved = savedQueueIn(platform.storage);
+export function createQueue(core: Core, server: Server, copyKeeper: CopyKeeper) {
+  const { store, platform, serverNow } = core;
+  const keeper = createQueueKeeper(core, copyKeeper);
   // Changes take turns so that an undo cannot remove a report in the instant it is being sent.
   const change = inTurn();
   const sending = inTurn();
-  let damagedKeys: string[] = [];
 
-  const isCurrent = (familyId: string) => store.getState().copy.family?.id === familyId;
+  const isCurrent = (entry: QueuedAction) => store.getState().copy.family?.id === entry.familyId;
   const pending = () => store.getState().queue.filter((entry) => !entry.refused);
 
-  async function put(entry: QueuedAction) {
-    // When storage is full the copy makes way: the server has that, and nobody has this.
-    const isSaved = (await saved.write(entry)) || (await copyKeeper.erase().then(() => saved.write(entry)));
-    if (!isCurrent(entry.familyId)) return;
-    store.setState((state) => {
-      const { queue, unsavedActions } = without(state, entry.action.id);
-      return {
-        queue: [...queue, entry].sort((a, b) => a.place - b.place),
-        unsavedActions: isSaved ? unsavedActions : [...unsavedActions, entry.action.id],
-      };
-    });
-  }
-
-  async function remove(entry: QueuedAction) {
-    await saved.remove(entry);
-    store.setState((state) => without(state, entry.action.id));
+  /** The card's latest action, unless its row shows that the server has that already. */
+  function lastWaitingOn(card: OccurrenceKey) {
+    const last = pending().findLast(({ action }) => occurrenceId(action) === occurrenceId(card));
+    const row = last && store.getState().copy.occurrences?.find(({ id }) => id === occurrenceId(card));
+    return last && row?.actionIds.includes(last.action.id) ? undefined : last;
   }
 
   const takeNext = () =>
     change(async () => {
+      await keeper.reload();
       const [first] = pending();
       const { offline, identity } = store.getState();
       if (!first || offline || !identity) return undefined;
       const entry = { ...first, sent: true };
-      if (!first.sent) await put(entry);
-      return entry;
+      if (!first.sent) await keeper.put(entry);
+      return isCurrent(entry) ? entry : undefined;
     });
 
   /** False when the answer was not about the action, which then waits for another try. */
   async function deliver(entry: QueuedAction) {
     const outcome = await server.attempt('actOnTask', entry.action);
-    if (!isCurrent(entry.familyId)) return false;
+    if (!isCurrent(entry)) return false;
     if (outcome.ok) {
       store.setState(({ copy }) => ({
         copy: { ...copy, occurrences: copy.occurrences && withNewer(copy.occurrences, [outcome.result]) },
       }));
-      await change(() => remove(entry));
+      await change(() => keeper.remove(entry));
       return true;
     }
     const { reason, ...facts } = outcome.refused;
     if (reason === 'offline' || reason === 'deviceEnded' || reason === 'noFamily') return false;
-    await change(() => put({ ...entry, refused: { reason, ...facts } }));
+    await change(() => keeper.put({ ...entry, refused: { reason, ...facts } }));
     return true;
   }
 
+  /** Offline it only brings the store and storage in step. */
   const flush = () =>
     sending(async () => {
       let entry = await takeNext();
       while (entry && (await deliver(entry))) entry = await takeNext();
     });
 
+  async function load() {
+    if (!(await keeper.reload())) store.setState({ queueUnreadable: true });
+  }
+
   return {
     flush,
+    load: () => change(load),
 
-    load: (familyId: string) =>
+    /** Storage that lost the copy may also have refused to note that an action was sent. */
+    loadWithoutCopy: () =>
       change(async () => {
-        const found = await saved.read(familyId).catch(() => null);
-        if (!isCurrent(familyId)) return;
-        damagedKeys = found?.damagedKeys ?? [];
-        store.setState({ queue: found?.entries ?? [], queueUnreadable: !found || damagedKeys.length > 0 });
+        await load();
+        for (const entry of pending()) if (!entry.sent) await keeper.put({ ...entry, sent: true });
       }),
 
     /** Resolves once the action is saved and shown. It is sent in the background. */
     async act(kind: ChildAction['kind'], { taskId, childId, date }: OccurrenceKey) {
       const action = { id: platform.newId(), kind, taskId, childId, date, at: Math.round(serverNow()) };
+      const familyId = store.getState().copy.family?.id;
       await change(async () => {
-        const { queue, copy } = store.getState();
-        const last = pending().findLast((entry) => occurrenceId(entry.action) === occurrenceId(action));
-        if (!copy.family || last?.action.kind === kind) return;
-        if (kind === 'undo' && last?.action.kind === 'report' && !last.sent) return remove(last);
-        const place = (queue.at(-1)?.place ?? 0) + 1;
-        await put({ action, familyId: copy.family.id, place, sent: false, refused: null });
+        // Another tab may have sent the report.
+        if (kind === 'undo' && lastWaitingOn(action)) await keeper.reload();
+        const last = lastWaitingOn(action);
+        if (!familyId || last?.action.kind === kind) return;
+        if (kind === 'undo' && last?.action.kind === 'report' && !last.sent) return keeper.remove(last);
+        // Time orders it among actions that this tab has not read yet.
+        const place = Math.max((store.getState().queue.at(-1)?.place ?? 0) + 1, action.at);
+        await keeper.put({ action, familyId, place, sent: false, refused: null });
       });
       void flush();
     },
 
     /** Someone has read why the server refused it. */
-    dismiss: (entry: QueuedAction) => change(() => remove(entry)),
-
-    async dismissUnreadable() {
-      await saved.discard(damagedKeys);
-      store.setState({ queueUnreadable: false });
-    },
-
-    erase: () => change(saved.erase),
+    dismiss: (entry: QueuedAction) => change(() => keeper.remove(entry)),
+    dismissUnreadable: () => change(keeper.discardUnreadable),
+    erase: () => change(keeper.erase),
   };
 }
 

@@ -1,4 +1,4 @@
-import type { Backend, Observer, Source } from '@/services/backend';
+import type { Backend, Observer, Source, Stop } from '@/services/backend';
 import type { CommandName, InputOf, ResultOf } from '@domain/commands/catalog';
 import type { ChildFields, RewardFields } from '@domain/input/forms';
 import type { CollectionName, Collections, Query } from '@domain/model/collections';
@@ -44,16 +44,22 @@ export function createServer({ store, platform, backend, serverNow }: Core) {
   const familyId = () => store.getState().copy.account?.familyId ?? '-';
   const isKnownOffline = () => store.getState().offline && selectPhase(store.getState()) === 'ready';
 
+  let exchanges = 0;
+  let lastAnswered = 0;
+
   async function reach<Result>(work: (server: Backend) => Promise<Outcome<Result>>, patience = PATIENCE) {
-    let timer: ReturnType<typeof setTimeout> | undefined;
+    const exchange = ++exchanges;
+    let stopWaiting: Stop | undefined;
     const silence = new Promise<Outcome<Result>>(
-      (resolve) => (timer = setTimeout(() => resolve(OFFLINE), patience)),
+      (resolve) => (stopWaiting = platform.after(patience, () => resolve(OFFLINE))),
     );
     const outcome = await Promise.race([backend().then(work), silence]).catch(() => OFFLINE);
-    clearTimeout(timer);
+    stopWaiting?.();
+    if (outcome !== OFFLINE) lastAnswered = Math.max(lastAnswered, exchange);
     const roleLapsed = !outcome.ok && outcome.refused.reason === 'parentModeNeeded';
-    store.setState(({ parentMode }) => ({
-      offline: outcome === OFFLINE,
+    store.setState(({ offline, parentMode }) => ({
+      // One lost request says nothing of a connection that has carried a later one.
+      offline: outcome === OFFLINE && (offline || exchange > lastAnswered),
       parentMode: roleLapsed && parentMode === 'unlocked' ? 'lapsed' : parentMode,
     }));
     return outcome;
@@ -61,6 +67,8 @@ export function createServer({ store, platform, backend, serverNow }: Core) {
 
   /** The server read its clock while we waited. A difference that fits that is left alone. */
   function correctClock(stamped: number, sentAt: number) {
+    // The device's clock was set back meanwhile, so the wait cannot be measured.
+    if (platform.now() < sentAt) return;
     const { copy } = store.getState();
     const clockOffset = Math.min(Math.max(copy.clockOffset, stamped - platform.now()), stamped - sentAt);
     if (clockOffset === copy.clockOffset) return;

@@ -5,7 +5,7 @@ import type { CopyKeeper } from './copyKeeper';
 import { inTurn } from './inTurn';
 import type { OfflinePin } from './offlinePin';
 import type { Queue } from './queue';
-import { DONE, type Outcome, type Server } from './server';
+import { DONE, OFFLINE, type Outcome, type Server } from './server';
 import { initialState, type ClientState, type Core } from './state';
 
 interface Parts {
@@ -39,8 +39,9 @@ export function createSession({ store, backend }: Core, { server, copyKeeper, qu
 
   async function end(because: ClientState['signedOutBecause']) {
     announcedUid = null;
-    await wipe('signedOut', because);
-    await (await backend()).signOut();
+    const to = await backend();
+    // Side by side: storage that hangs or fails must not leave the device signed in, nor the reverse.
+    await Promise.allSettled([wipe('signedOut', because), to.signOut()]);
   }
 
   /** Reading the device's id may need a fresh token, so this is tried again when the network returns. */
@@ -72,6 +73,8 @@ export function createSession({ store, backend }: Core, { server, copyKeeper, qu
 
   const leaveBy = (ask: () => Promise<Outcome>) =>
     next(async () => {
+      // A browser that cannot download the backend cannot drop its sign-in either.
+      if (!(await backend().catch(() => null))) return OFFLINE;
       const outcome = await ask();
       if (!outcome.ok && outcome.refused.reason !== 'deviceEnded') return outcome;
       await end(null);

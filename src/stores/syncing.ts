@@ -1,3 +1,4 @@
+import type { Stop } from '@/services/backend';
 import { MINUTE } from '@domain/days';
 
 import type { Queue } from './queue';
@@ -17,40 +18,54 @@ export function runSyncing(
   { server, queue, session }: { server: Server; queue: Queue; session: Session },
 ) {
   let underWay = 0;
-  let minuteTimer: ReturnType<typeof setTimeout> | undefined;
+  let cancelTick: Stop | undefined;
+  let cancelRetry = platform.after(RETRY_EVERY, retry);
+
+  /** The device has slept or its clock has been set, and only the server can tell which. */
+  const isFarFrom = (expected: number) => Math.abs(platform.now() - expected) > MINUTE;
 
   async function sync() {
     if (store.getState().session === 'signedOut') return;
     underWay += 1;
     if (!store.getState().identity) void session.identify();
     const { identity } = store.getState();
+    const startedAt = platform.now();
     const outcome = await server.attempt('sync', {});
     underWay -= 1;
-    if (outcome.ok) void queue.flush();
-    else if (outcome.refused.reason === 'deviceEnded' && identity === store.getState().identity)
-      session.noteEnded();
+    const isEnded = !outcome.ok && outcome.refused.reason === 'deviceEnded';
+    if (isEnded && identity === store.getState().identity) return session.noteEnded();
+    void queue.flush();
+    if (isFarFrom(startedAt)) syncIfIdle();
   }
 
-  const syncIfIdle = () => void (underWay === 0 && sync());
+  const syncIfIdle = (): void => void (underWay === 0 && sync());
 
   function tick() {
     store.setState({ now: serverNow() });
-    clearTimeout(minuteTimer);
-    minuteTimer = setTimeout(tick, MINUTE - (serverNow() % MINUTE));
+    const wait = MINUTE - (serverNow() % MINUTE);
+    const due = platform.now() + wait;
+    cancelTick?.();
+    cancelTick = platform.after(wait, () => {
+      if (store.getState().inFront && isFarFrom(due)) syncIfIdle();
+      tick();
+      // Storage may hold more than the store does: another tab's actions, or ones it could not read before.
+      void queue.flush();
+    });
   }
 
   async function onOffline(offline: boolean) {
     if (offline || !store.getState().identity) return;
     void queue.flush();
-    await (await backend()).reconnect();
+    // Failing that, the streams come back after the SDK's own back-off.
+    await (await backend()).reconnect().catch(() => {});
   }
 
-  const retryTimer = setInterval(() => {
-    const { offline, inFront, queue: actions } = store.getState();
-    const isStuck =
-      offline || selectPhase(store.getState()) === 'loading' || actions.some(({ refused }) => !refused);
-    if (inFront && isStuck) syncIfIdle();
-  }, RETRY_EVERY);
+  function retry() {
+    const { offline, identity, inFront, queue: actions } = store.getState();
+    const isWaiting = selectPhase(store.getState()) === 'loading' || actions.some(({ refused }) => !refused);
+    if (inFront && (offline || !identity || isWaiting)) syncIfIdle();
+    cancelRetry = platform.after(RETRY_EVERY, retry);
+  }
 
   const stops = [
     platform.watchNetwork((connected) => {
@@ -78,8 +93,8 @@ export function runSyncing(
   return {
     syncIfIdle,
     stop() {
-      clearInterval(retryTimer);
-      clearTimeout(minuteTimer);
+      cancelRetry();
+      cancelTick?.();
       stops.forEach((stop) => stop());
     },
   };

@@ -1,0 +1,57 @@
+import { expect, test } from 'vitest';
+
+import { HOUR, MINUTE } from '@domain/days';
+
+import { LOST_REQUEST, SOUND } from '../../test/soak/support/link';
+import { openInMemory } from '../../test/soak/support/memoryWorld';
+import { OFFLINE } from './server';
+
+test('dead Wi-Fi counts as offline, and the app recovers with no word from the system', async () => {
+  const { app, link, clock, stored } = await openInMemory();
+  link.set('dead');
+  await app.tap('report');
+  await clock.pass(10_000);
+  expect([app.state().offline, app.statuses()]).toEqual([true, ['reported', 'open']]);
+  expect(await app.server.send('sync', {})).toBe(OFFLINE);
+
+  link.set('up');
+  await clock.pass(15_000);
+  expect([app.state().offline, stored()]).toEqual([false, ['reported']]);
+});
+
+test('one lost request does not make a working connection offline', async () => {
+  const { app, link } = await openInMemory();
+  link.fateOf = ({ name }) => (name === 'lock' ? LOST_REQUEST : SOUND);
+  const [lost] = await app.finish(Promise.all([app.server.send('lock', {}), app.server.send('sync', {})]));
+  expect([lost, app.state().offline]).toEqual([OFFLINE, false]);
+});
+
+test('a sign-in that could not be confirmed at launch is tried until it is', async () => {
+  const { device, clock } = await openInMemory();
+  const worksFrom = clock.now + 12_000;
+  const app = await device.relaunch({
+    adapt: (backend) => ({
+      ...backend,
+      deviceId: () => (clock.now < worksFrom ? Promise.reject(new Error('503')) : backend.deviceId()),
+    }),
+  });
+  await clock.pass(20_000);
+  expect(app.state()).toMatchObject({ identity: { uid: 'owner' }, offline: false });
+});
+
+test.each([-5, 5])('a clock moved by %d hours under the open app is corrected', async (hours) => {
+  const { device, app, clock } = await openInMemory();
+  device.skew = hours * HOUR;
+  await clock.pass(MINUTE + 1000);
+  expect(app.serverNow()).toBeCloseTo(clock.now, -3);
+});
+
+test.each([-5, 5])('so is one moved by %d hours while a sync waits for its answer', async (hours) => {
+  const { device, app, clock } = await openInMemory();
+  app.setInFront(false);
+  app.setInFront(true);
+  await clock.pass(10);
+  device.skew = hours * HOUR;
+  await clock.pass(1000);
+  expect(app.serverNow()).toBeCloseTo(clock.now, -3);
+});

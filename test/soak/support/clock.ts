@@ -1,0 +1,63 @@
+import { setImmediate as breathe, setTimeout as sleep } from 'node:timers/promises';
+
+/** Listeners answer in real time, and slowly on a busy machine. */
+const REAL_PATIENCE = 60_000;
+
+/** Simulated time. It stands still while an event runs, so a slow machine never looks like a slow network. */
+export function createClock(start, realPatience = REAL_PATIENCE) {
+  const events = [];
+
+  const clock = {
+    now: new Date(start).getTime(),
+
+    after(milliseconds, run) {
+      const event = { due: clock.now + milliseconds, run };
+      events.splice(events.findLastIndex(({ due }) => due <= event.due) + 1, 0, event);
+      return () => void (events.includes(event) && events.splice(events.indexOf(event), 1));
+    },
+
+    async pass(milliseconds) {
+      const end = clock.now + milliseconds;
+      await breathe();
+      while (events[0]?.due <= end) {
+        const { due, run } = events.shift();
+        clock.now = Math.max(clock.now, due);
+        await run();
+        await breathe();
+      }
+      clock.now = end;
+    },
+
+    /** Every device sleeps until then. A timer that came due meanwhile fires once. */
+    sleepUntil(time) {
+      clock.now = Math.max(clock.now, new Date(time).getTime());
+      return clock.pass(0);
+    },
+
+    /** Lets time pass until `check` no longer throws. */
+    async waitFor(check) {
+      const deadline = Date.now() + realPatience;
+      for (let round = 1; ; round++) {
+        try {
+          return await check();
+        } catch (error) {
+          if (Date.now() > deadline) throw error;
+        }
+        await clock.pass(200);
+        await sleep(round);
+      }
+    },
+
+    /** Lets time pass until the promise settles. */
+    async until(promise) {
+      let isSettled = false;
+      void Promise.allSettled([promise]).then(() => (isSettled = true));
+      await clock.pass(30);
+      await clock.waitFor(() => {
+        if (!isSettled) throw new Error('It never finished.');
+      });
+      return promise;
+    },
+  };
+  return clock;
+}
