@@ -22,7 +22,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'emulated',
-          include: ['test/{rules,functions,soak}/**/*.test.ts'],
+          include: ['test/{rules,functions,formats,soak}/**/*.test.ts'],
           env: ADMIN_ENV,
           testTimeout: 90_000,
           hookTimeout: 90_000,
