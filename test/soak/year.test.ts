@@ -93,12 +93,8 @@ test(
 
     async function comeToRest() {
       devices.forEach(faults.mend);
-      // Twice, since a device may learn only now that it was signed out.
-      for (const wait of [LONGEST_DELAY + 1000, 0]) {
-        for (const device of devices) await pickUp(device);
-        await clock.pass(wait);
-      }
-      await expectAgreement(world, family, devices);
+      await clock.pass(LONGEST_DELAY + 1000);
+      await expectAgreement(world, family, devices, pickUp);
       tally.count('Checks passed', 'all devices agree');
     }
 

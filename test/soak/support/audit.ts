@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 
-import { selectToday, selectWaiting } from '@/stores/selectors';
+import { selectPhase, selectToday, selectWaiting } from '@/stores/selectors';
 import { calendarOf, todayOf } from '@domain/calendar';
 import { MINUTE, monthOf } from '@domain/days';
 import { isShown, reckonDay } from '@domain/occurrences';
@@ -53,12 +53,13 @@ function viewOf(app) {
 }
 
 /** Waits until each device, by itself, is online with nothing left to send and shows what the server holds. */
-export const expectAgreement = ({ clock, server }, { path }, devices) =>
+export const expectAgreement = ({ clock, server }, { path }, devices, pickUp = (_device) => {}) =>
   clock.waitFor(async () => {
+    for (const device of devices) await pickUp(device);
     for (const { app } of devices) {
       const { offline, identity, queue } = app.state();
-      expect({ ready: app.isReady(), offline, identified: identity !== null }).toEqual({
-        ready: true,
+      expect({ phase: selectPhase(app.state()), offline, identified: identity !== null }).toEqual({
+        phase: 'ready',
         offline: false,
         identified: true,
       });

@@ -26,6 +26,12 @@ export function createFaults({ dice: { pick, chance }, family, oracle, tally }) 
     if (chance(0.7)) app.kill();
   }
 
+  function strand({ app, link, disk }) {
+    link.set(pick(['down', 'dead']));
+    disk.room = 0;
+    app.killAfter(pick([40, 80, 160]));
+  }
+
   /** How often each comes up. One that finds nothing to spoil returns false. */
   const onTheDevice = {
     'network down': [8, ({ link }) => link.set('down')],
@@ -33,6 +39,7 @@ export function createFaults({ dice: { pick, chance }, family, oracle, tally }) 
     'killed at rest': [3, ({ app }) => app.kill()],
     'killed between steps': [10, ({ app }) => app.killAfter(pick([...Array(40).keys()]) + 1)],
     'storage full': [4, ({ disk }) => void (disk.room = pick([0, 0, 1000, disk.used()]))],
+    'killed offline with storage full': [4, strand],
     'storage unreadable': [1, ({ disk }) => void (disk.unreadable = true)],
     'removals refused': [1, ({ disk }) => void (disk.refusesRemovals = true)],
     'queue damaged': [8, (device) => damage(device, 'queue')],
