@@ -6,6 +6,8 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
+    <!-- After a dropped connection the Firestore SDK would load a test image from google.com. -->
+    <meta http-equiv="Content-Security-Policy" content="img-src 'self' data: blob:" />
     <title>%WEB_TITLE%</title>
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#F2F5F1" media="(prefers-color-scheme: light)" />

@@ -1,6 +1,6 @@
 import { deleteApp, initializeApp } from 'firebase/app';
 import { initializeAuth, type Auth } from 'firebase/auth';
-import { getFirestore, type Firestore } from 'firebase/firestore';
+import { getFirestore, setLogLevel, type Firestore } from 'firebase/firestore';
 import { getFunctions, httpsCallable, type Functions } from 'firebase/functions';
 
 import type { FirebaseSettings } from '@/config/settings';
@@ -37,6 +37,8 @@ export function connectFirebase(
     return opened;
   }
 
+  // Firestore logs being offline as an error. Here it is an ordinary state, shown on screen.
+  setLogLevel('silent');
   let sdk = open();
 
   async function reopen() {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { FUNCTIONS_URL, LOOPBACK, PORTS } from '../../../dev/localServices';
+import { FUNCTIONS_URL, LOOPBACK, PORTS, PROJECT_ID } from '../../../dev/localServices';
 import { wallClock } from '../../../domain/zones';
 import { uniqueAddress } from '../../support/inbox';
 import { planning } from '../../support/planning';
@@ -8,6 +8,8 @@ import { nextCode } from './inbox';
 export const PIN = '1234';
 
 const SIGN_IN_URL = `http://${LOOPBACK}:${PORTS.auth}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=emulated`;
+
+const FAMILIES_URL = `http://${LOOPBACK}:${PORTS.firestore}/v1/projects/${PROJECT_ID}/databases/(default)/documents/families`;
 
 async function post(url, body, headers = {}) {
   const response = await fetch(url, {
@@ -53,5 +55,6 @@ export async function createHousehold({ clock, timeZone = middayZone(), name = '
 
   const id = randomUUID();
   await send('createFamily', { id, name, pin: PIN, timeZone, weekStart: 1, language: 'en' });
-  return { id, email, ...planning({ send, today, now }) };
+  const canRead = async () => (await fetch(`${FAMILIES_URL}/${id}/children`, { headers })).ok;
+  return { id, email, canRead, ...planning({ send, today, now }) };
 }

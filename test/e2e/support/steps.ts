@@ -13,6 +13,11 @@ export const field = (scope: Scope, name: string | RegExp) =>
 /** A card or row, by its title. */
 export const card = (scope: Scope, name: string | RegExp) => scope.getByRole('group', { name, exact: true });
 
+/** A child's balance: the first points on their screen. */
+export const balance = (page: Page) => page.getByRole('img', { name: /^\d+ points?$/ }).first();
+
+export const choose = (scope: Scope, name: string) => scope.getByRole('radio', { name, exact: true }).click();
+
 export const expectPicker = (page: Page) => expect(heading(page, "Who's here?")).toBeVisible();
 
 /** From Welcome, as far as the accepted code. */
