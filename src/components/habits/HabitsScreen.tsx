@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { useRowsInFront } from '@/components/family/useRowsInFront';
 import { EditorNotice } from '@/components/plan/EditorNotice';
 import { PlanList } from '@/components/plan/PlanList';
 import { Columns } from '@/components/shared/ui/Columns';
@@ -20,6 +21,7 @@ export function HabitsScreen() {
   const { childId } = useLocalSearchParams<{ childId: string }>();
   const child = useChild(childId);
   const { habits, trend } = useHabits(childId);
+  const rows = useRowsInFront(habits);
   if (!child) return <EditorNotice title={t('habits.screen')} failure={{ reason: 'childGone' }} />;
   return (
     <AccentProvider color={child.color}>
@@ -27,7 +29,7 @@ export function HabitsScreen() {
         list={(padding) => (
           <PlanList
             padding={padding}
-            data={habits}
+            data={rows}
             renderRow={(habit) => <HabitCard habit={habit} child={child} />}
             ListHeaderComponent={
               <Columns

@@ -7,8 +7,10 @@ const inEnglish = (day, options) =>
 
 export const dayName = (day) => inEnglish(day, { weekday: 'long', month: 'long', day: 'numeric' });
 
+export const monthName = (day) => inEnglish(day, { month: 'long', year: 'numeric' });
+
 /** The calendar of the month that a day is in. */
-export const monthCard = (page, day) => card(page, inEnglish(day, { month: 'long', year: 'numeric' }));
+export const monthCard = (page, day) => card(page, monthName(day));
 
 /** Opens the popup of a day in the month that is shown. */
 export async function openDay(page, day) {
