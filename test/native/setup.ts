@@ -63,4 +63,4 @@ jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),
 }));
 
-jest.mock('expo-notifications', () => jest.requireActual('./support/notificationCentre'));
+jest.mock('expo-notifications', () => jest.requireActual('./support/notificationCentre').expoNotifications);

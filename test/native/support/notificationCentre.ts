@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-/** What a phone's system holds. The functions below stand in for expo-notifications on top of it. */
+/** What a phone's system holds. */
 export const centre = {
   permission: 'undetermined',
   /** What the user says to the prompt. */
@@ -21,30 +21,27 @@ export const resetCentre = (changes = {}) =>
     ...changes,
   });
 
-export const AndroidImportance = { DEFAULT: 5 };
-export const SchedulableTriggerInputTypes = { DAILY: 'daily' };
+const permission = () => ({ status: centre.permission, granted: centre.permission === 'granted' });
 
-export const setNotificationHandler = (handler) => void (centre.handler = handler);
-export const setNotificationChannelAsync = async (id, channel) => void centre.channels.set(id, channel);
-export const cancelScheduledNotificationAsync = async (id) => void centre.alarms.delete(id);
-export const getPermissionsAsync = async () => ({
-  status: centre.permission,
-  granted: centre.permission === 'granted',
-});
+/** Stands in for the library, some of whose Android modules jest-expo lacks. */
+export const expoNotifications = {
+  AndroidImportance: { DEFAULT: 5 },
+  SchedulableTriggerInputTypes: { DAILY: 'daily' },
+  setNotificationHandler: (handler) => void (centre.handler = handler),
+  setNotificationChannelAsync: async (id, channel) => void centre.channels.set(id, channel),
+  cancelScheduledNotificationAsync: async (id) => void centre.alarms.delete(id),
+  getPermissionsAsync: async () => permission(),
 
-export function requestPermissionsAsync() {
-  const canPrompt = Platform.OS === 'ios' || centre.channels.size > 0;
-  if (canPrompt && centre.permission === 'undetermined') centre.permission = centre.answer;
-  return getPermissionsAsync();
-}
+  async requestPermissionsAsync() {
+    const canPrompt = Platform.OS === 'ios' || centre.channels.size > 0;
+    if (canPrompt && centre.permission === 'undetermined') centre.permission = centre.answer;
+    return permission();
+  },
 
-/** Both systems keep one alarm for each identifier. */
-export async function scheduleNotificationAsync({
-  identifier = `made-${centre.alarms.size}`,
-  content,
-  trigger,
-}) {
-  if (trigger) centre.alarms.set(identifier, { content, trigger });
-  else if ((await centre.handler?.handleNotification())?.shouldShowBanner) centre.shown.push(content.title);
-  return identifier;
-}
+  /** Both systems keep one alarm for each identifier. */
+  async scheduleNotificationAsync({ identifier = `made-${centre.alarms.size}`, content, trigger }) {
+    if (trigger) centre.alarms.set(identifier, { content, trigger });
+    else if ((await centre.handler?.handleNotification())?.shouldShowBanner) centre.shown.push(content.title);
+    return identifier;
+  },
+};
