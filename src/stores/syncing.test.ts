@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { HOUR, MINUTE } from '@domain/days';
 
@@ -17,6 +17,19 @@ test('dead Wi-Fi counts as offline, and the app recovers with no word from the s
   link.set('up');
   await clock.pass(15_000);
   expect([app.state().offline, stored()]).toEqual([false, ['reported']]);
+});
+
+test('at midnight the day turns at once, and the sync follows at a random moment of the next minute', async () => {
+  const { home, app, clock } = await openInMemory();
+  await clock.sleepUntil('2027-01-07T23:58:00Z');
+  await clock.pass(1.5 * MINUTE);
+  const random = vi.spyOn(Math, 'random').mockReturnValue(0.5);
+  onTestFinished(() => random.mockRestore());
+
+  await clock.pass(MINUTE - 1000);
+  expect([app.cards()[0].date, home.books.family.closedThrough]).toEqual(['2027-01-08', '2027-01-06']);
+  await clock.pass(2000);
+  expect(home.books.family.closedThrough).toBe('2027-01-07');
 });
 
 test('one lost request does not make a working connection offline', async () => {
@@ -42,7 +55,7 @@ test('a sign-in that could not be confirmed at launch is tried until it is', asy
 test.each([-5, 5])('a clock moved by %d hours under the open app is corrected', async (hours) => {
   const { device, app, clock } = await openInMemory();
   device.skew = hours * HOUR;
-  await clock.pass(MINUTE + 1000);
+  await clock.pass(2 * MINUTE + 1000);
   expect(app.serverNow()).toBeCloseTo(clock.now, -3);
 });
 

@@ -19,6 +19,7 @@ export function runSyncing(
 ) {
   let underWay = 0;
   let cancelTick: Stop | undefined;
+  let cancelSync: Stop | undefined;
   let cancelRetry = platform.after(RETRY_EVERY, retry);
 
   /** The device has slept or its clock has been set, and only the server can tell which. */
@@ -26,6 +27,7 @@ export function runSyncing(
 
   async function sync() {
     if (store.getState().session === 'signedOut') return;
+    cancelSync?.();
     underWay += 1;
     if (!store.getState().identity) void session.identify();
     const { identity } = store.getState();
@@ -40,13 +42,20 @@ export function runSyncing(
 
   const syncIfIdle = (): void => void (underWay === 0 && sync());
 
+  /** Every open device in a time zone meets midnight together, and no screen waits for that sync. */
+  function syncWithinAMinute() {
+    if (underWay > 0) return;
+    cancelSync?.();
+    cancelSync = platform.after(Math.floor(Math.random() * MINUTE), syncIfIdle);
+  }
+
   function tick() {
     store.setState({ now: serverNow() });
     const wait = MINUTE - (serverNow() % MINUTE);
     const due = platform.now() + wait;
     cancelTick?.();
     cancelTick = platform.after(wait, () => {
-      if (store.getState().inFront && isFarFrom(due)) syncIfIdle();
+      if (store.getState().inFront && isFarFrom(due)) syncWithinAMinute();
       tick();
       // Storage may hold more than the store does: another tab's actions, or ones it could not read before.
       void queue.flush();
@@ -84,7 +93,7 @@ export function runSyncing(
     watch((state) => state.copy.clockOffset, tick),
     watch(
       (state) => (state.copy.family ? selectToday(state) : null),
-      (today) => today && syncIfIdle(),
+      (today, before) => today && (before ? syncWithinAMinute() : syncIfIdle()),
     ),
   ];
   tick();
@@ -94,6 +103,7 @@ export function runSyncing(
     syncIfIdle,
     stop() {
       cancelRetry();
+      cancelSync?.();
       cancelTick?.();
       stops.forEach((stop) => stop());
     },

@@ -24,7 +24,7 @@ test('Offline at midnight: a report that arrives after its day was closed counts
   await device.app.tap('report');
 
   await clock.sleepUntil(inNewYork(TUESDAY, '00:05'));
-  await clock.pass(1000);
+  await clock.pass(61_000);
   expect(await family.list('occurrences')).toMatchObject([{ date: MONDAY, status: 'missed' }]);
   expect(device.app.cards()).toMatchObject([{ date: TUESDAY, status: 'open' }]);
 
