@@ -1,6 +1,5 @@
 import path from 'node:path';
 import { defineConfig } from 'vitest/config';
-import { ADMIN_ENV } from './dev/localServices';
 
 const folder = (name: string) => path.resolve(import.meta.dirname, name);
 
@@ -23,7 +22,7 @@ export default defineConfig({
         test: {
           name: 'emulated',
           include: ['test/{rules,functions,formats,soak}/**/*.test.ts'],
-          env: ADMIN_ENV,
+          setupFiles: ['test/support/emulatorEnv.ts'],
           testTimeout: 90_000,
           hookTimeout: 90_000,
         },
