@@ -17,7 +17,7 @@ export function QueueNotices({ childId }: { childId?: string }) {
       state.queue.filter((entry) => entry.refused && (!childId || entry.action.childId === childId)),
     ),
   );
-  const unsaved = useClientState((state) => state.offline && state.unsavedActions.length > 0);
+  const unsaved = useClientState((state) => state.unsavedActions.length > 0);
   const unreadable = useClientState((state) => state.queueUnreadable);
 
   return (
