@@ -13,6 +13,7 @@ import {
 import type { CollectionName, Query } from '@domain/model/collections';
 
 import { devicesOf, familyRef } from '../store/refs';
+import { batchedReads } from './batchedReads';
 import type { Shelf, Shelves, Storage, StorageTransaction, StoredFamily } from './storage';
 
 /** Twice the default: a whole family tapping at once meets on the same few documents. */
@@ -33,6 +34,7 @@ const changedFields = (before: DocumentData, after: DocumentData) =>
 
 function open(tx: Transaction, family: DocumentReference, devices: CollectionReference): StorageTransaction {
   const refOf = (shelf: Shelf, id: string) => family.collection(shelf).doc(id);
+  const read = batchedReads(tx);
 
   // Queries run beside the transaction, not in it, where the emulator would lock that collection for every
   // family. They stay true because every write also raises this counter, which is read (and so held) first.
@@ -43,12 +45,12 @@ function open(tx: Transaction, family: DocumentReference, devices: CollectionRef
     family: async () => (await tx.get(family)).data() as StoredFamily | undefined,
 
     async getMany<S extends Shelf>(shelf: S, ids: string[]) {
-      const docs = await tx.getAll(...ids.map((id) => refOf(shelf, id)));
+      const docs = await read(...ids.map((id) => refOf(shelf, id)));
       return docs.filter((doc) => doc.exists).map((doc) => doc.data() as Shelves[S]);
     },
 
     async list<C extends CollectionName>(query: Query<C>) {
-      await (versionHeld ??= tx.get(version));
+      await (versionHeld ??= read(version));
       const { docs } = await toFirestore(family, query).get();
       return docs.map((doc) => doc.data() as Shelves[C]);
     },

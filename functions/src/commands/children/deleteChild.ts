@@ -20,11 +20,8 @@ async function takeOffTask(books: Books, task: Task, childId: string) {
 export const deleteChild: BookCommand<'deleteChild'> = ({ id }, call) =>
   withBooks(call, async (books) => {
     if (!(await books.get('children', id))) return checkWereDeleted(books, [id], 'childGone');
-    const [tasks, rewards] = await Promise.all([
-      books.list(allTasks()),
-      books.list(allRewards()),
-      books.freeDevicesOf(id),
-    ]);
+    const [tasks, rewards] = await Promise.all([books.list(allTasks()), books.list(allRewards())]);
+    await books.freeDevicesOf(id);
 
     const { pauses, purging } = books.family;
     books.changeFamily({ pauses: pauses.filter((pause) => pause.childId !== id), purging: [...purging, id] });
