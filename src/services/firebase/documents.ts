@@ -37,6 +37,12 @@ function toQuery(firestore: Firestore, source: Source, after?: Record<string, un
 
 const documentsOf = <Doc>(snapshot: QuerySnapshot) => snapshot.docs.map((entry) => entry.data() as Doc);
 
+/** The network and the rules refuse as a matter of course. Anything else, a missing index say, is a fault. */
+function reportIfFault(error: FirestoreError) {
+  if (!['unavailable', 'permission-denied', 'unauthenticated', 'aborted'].includes(error.code))
+    console.error(error);
+}
+
 /** Offline, the SDK answers from its empty cache. That must never pass for "the family has nothing". */
 const confirmed = <Snapshot extends { metadata: SnapshotMetadata }, Value>(
   observer: Observer<Value>,
@@ -44,7 +50,10 @@ const confirmed = <Snapshot extends { metadata: SnapshotMetadata }, Value>(
 ) => ({
   next: (snapshot: Snapshot) =>
     snapshot.metadata.fromCache ? observer.stalled() : observer.next(read(snapshot)),
-  error: () => observer.ended(),
+  error(error: FirestoreError) {
+    reportIfFault(error);
+    observer.ended();
+  },
 });
 
 const WITH_METADATA = { includeMetadataChanges: true };
@@ -80,8 +89,11 @@ export function firestoreDocuments(
     watchList: <Doc>(source: Source, observer: Observer<Doc[]>) =>
       onSnapshot(toQuery(firestore(), source), WITH_METADATA, confirmed(observer, documentsOf<Doc>)),
 
-    readList: async (source, after) =>
-      documentsOf(await getDocsFromServer(toQuery(firestore(), source, after))),
+    async readList(source, after) {
+      const reading = getDocsFromServer(toQuery(firestore(), source, after));
+      reading.catch(reportIfFault);
+      return documentsOf(await reading);
+    },
 
     async reconnect() {
       await disableNetwork(firestore());
