@@ -93,7 +93,8 @@ test(
 
     async function comeToRest() {
       devices.forEach(faults.mend);
-      await clock.pass(LONGEST_DELAY + 1000);
+      // The app may take two minutes to notice that its clock was moved.
+      await clock.pass(LONGEST_DELAY + 2 * MINUTE);
       await expectAgreement(world, family, devices, pickUp);
       tally.count('Checks passed', 'all devices agree');
     }

@@ -44,7 +44,7 @@ export function createClock(start, realPatience = REAL_PATIENCE) {
           if (Date.now() > deadline) throw error;
         }
         await clock.pass(200);
-        await sleep(round);
+        await sleep(Math.min(round, 100));
       }
     },
 
