@@ -1,15 +1,18 @@
-import { useController, useFormContext } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/forms/FormTextField';
 import { Field } from '@/components/shared/ui/Field';
 import { PicturePicker } from '@/components/shared/ui/PicturePicker';
+import { useSuggestedIcon } from '@/hooks/plan/useSuggestedIcon';
 import type { PictureGroup, PictureId } from '@domain/pictures';
 
-export function TitleField({ placeholder, pictures }: { placeholder: string; pictures: PictureGroup }) {
+type Props = { placeholder: string; pictures: PictureGroup };
+
+export function TitleField({ placeholder, pictures }: Props) {
   const { t } = useTranslation();
   const { control } = useFormContext<{ title: string; icon: PictureId }>();
-  const { value, onChange } = useController({ control, name: 'icon' }).field;
+  const { icon, choose, suggestFor } = useSuggestedIcon(control);
   return (
     <Field label={t('plan.form.iconAndTitle')}>
       <FormTextField
@@ -20,7 +23,8 @@ export function TitleField({ placeholder, pictures }: { placeholder: string; pic
         placeholder={placeholder}
         autoComplete="off"
         enterKeyHint="done"
-        left={<PicturePicker value={value} onChange={onChange} first={pictures} />}
+        onChangeText={suggestFor}
+        left={<PicturePicker value={icon} onChange={choose} first={pictures} />}
       />
     </Field>
   );
