@@ -7,9 +7,9 @@ import { NewPinFields } from '@/components/pin/NewPinFields';
 import { Button } from '@/components/shared/ui/Button';
 import { Card } from '@/components/shared/ui/Card';
 import { FieldError } from '@/components/shared/ui/Field';
+import { Intro } from '@/components/shared/ui/Intro';
 import { Page } from '@/components/shared/ui/Page';
 import { ScreenHeader } from '@/components/shared/ui/ScreenHeader';
-import { Text } from '@/components/shared/ui/Text';
 import { useClient } from '@/hooks/useClient';
 import { useFormAction } from '@/hooks/useFormAction';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -39,7 +39,7 @@ export function ChangePinScreen() {
       footer={<Button size="large" label={t('account.pin.save')} busy={busy} onPress={submit} />}
     >
       <ScreenHeader title={t('account.pin.changeTitle')} />
-      <Text color="muted">{t('account.pin.changeText')}</Text>
+      <Intro compact picture="lock" text={t('account.pin.changeText')} />
       <Card>
         <FormTextField
           {...PIN_FIELD}

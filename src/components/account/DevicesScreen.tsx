@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Grid } from '@/components/shared/ui/Grid';
+import { Intro } from '@/components/shared/ui/Intro';
 import { Page } from '@/components/shared/ui/Page';
 import { ScreenHeader } from '@/components/shared/ui/ScreenHeader';
-import { Text } from '@/components/shared/ui/Text';
 import { useClientState } from '@/hooks/useClient';
 import { useDevice } from '@/hooks/useFamily';
 import { useLiveSource } from '@/hooks/useLiveList';
@@ -22,7 +22,7 @@ export function DevicesScreen() {
   return (
     <Page>
       <ScreenHeader title={t('account.devices.title')} />
-      <Text color="muted">{t('account.devices.intro')}</Text>
+      <Intro compact picture="phone" text={t('account.devices.intro')} />
       <Grid>
         {[thisOne, ...others].map((device) => (
           <DeviceRow key={device.id} device={device} />

@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import { MAILED_CODE_FIELD } from '@/components/auth/fieldKinds';
-import { Intro } from '@/components/auth/Intro';
 import { ResendButton } from '@/components/auth/ResendButton';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { NewPinFields } from '@/components/pin/NewPinFields';
 import { Button } from '@/components/shared/ui/Button';
 import { Card } from '@/components/shared/ui/Card';
 import { FieldError } from '@/components/shared/ui/Field';
+import { Intro } from '@/components/shared/ui/Intro';
 import { Page } from '@/components/shared/ui/Page';
 import { ScreenHeader } from '@/components/shared/ui/ScreenHeader';
-import { Text } from '@/components/shared/ui/Text';
 import { usePinReset } from '@/hooks/account/usePinReset';
 import { useDevice } from '@/hooks/useFamily';
 
@@ -42,7 +41,7 @@ export function ForgotPinScreen() {
       footer={<Button size="large" label={t('account.pin.save')} busy={busy} onPress={submit} />}
     >
       {header}
-      <Text color="muted">{t('auth.codeSent', { email })}</Text>
+      <Intro compact picture="envelope" text={t('auth.codeSent', { email })} />
       <Card>
         <FormTextField
           {...MAILED_CODE_FIELD}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Intro } from '@/components/auth/Intro';
+import { Intro } from '@/components/shared/ui/Intro';
 import { ItemRow } from '@/components/shared/ui/ItemRow';
 import { Page } from '@/components/shared/ui/Page';
 import { ScreenHeader } from '@/components/shared/ui/ScreenHeader';

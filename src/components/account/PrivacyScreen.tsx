@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/shared/ui/Card';
+import { Intro } from '@/components/shared/ui/Intro';
 import { Page } from '@/components/shared/ui/Page';
 import { ScreenHeader } from '@/components/shared/ui/ScreenHeader';
 import { SectionTitle } from '@/components/shared/ui/SectionTitle';
@@ -19,7 +20,7 @@ export function PrivacyScreen() {
   return (
     <Page width="narrow">
       <ScreenHeader title={t('privacy.title')} />
-      <Text color="muted">{t('privacy.intro')}</Text>
+      <Intro compact picture="house" text={t('privacy.intro')} />
       {TOPICS.map(([topic, picture]) => (
         <Card key={topic}>
           <SectionTitle picture={picture} title={t(`privacy.${topic}.title`)} />

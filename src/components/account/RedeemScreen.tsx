@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { CAPITALS_FIELD } from '@/components/auth/fieldKinds';
-import { Intro } from '@/components/auth/Intro';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { Button } from '@/components/shared/ui/Button';
 import { Card } from '@/components/shared/ui/Card';
+import { Intro } from '@/components/shared/ui/Intro';
 import { Page } from '@/components/shared/ui/Page';
 import { ScreenHeader } from '@/components/shared/ui/ScreenHeader';
 import { useRedeem } from '@/hooks/account/useRedeem';

@@ -6,6 +6,7 @@ import { FormTextField } from '@/components/forms/FormTextField';
 import { Banner } from '@/components/shared/ui/Banner';
 import { Button } from '@/components/shared/ui/Button';
 import { Card } from '@/components/shared/ui/Card';
+import { Intro } from '@/components/shared/ui/Intro';
 import { Page } from '@/components/shared/ui/Page';
 import { ScreenHeader } from '@/components/shared/ui/ScreenHeader';
 import { LoadingScreen } from '@/components/shell/LoadingScreen';
@@ -14,7 +15,6 @@ import { useCodeRequest } from '@/hooks/auth/useCodeRequest';
 import { useAwaitedCodes, type SignInAttempt } from '@/stores/awaitedCodes';
 
 import { MAILED_CODE_FIELD } from './fieldKinds';
-import { Intro } from './Intro';
 import { ResendButton } from './ResendButton';
 
 const toWelcome = () => router.dismissTo('/welcome');

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/shared/ui/Banner';
 import { Button } from '@/components/shared/ui/Button';
 import { Page } from '@/components/shared/ui/Page';
+import { usePageTitle } from '@/components/shared/ui/usePageTitle';
 import { LoadingScreen } from '@/components/shell/LoadingScreen';
 import { useClientState } from '@/hooks/useClient';
 import { useAwaitedCodes } from '@/stores/awaitedCodes';
@@ -16,6 +17,7 @@ import { Masthead } from './Masthead';
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
+  usePageTitle(t('setup.welcome'));
   const signedOutBecause = useClientState((state) => state.signedOutBecause);
   const { signIn: attempt, restored } = useAwaitedCodes();
   const [choseTransfer, setChoseTransfer] = useState<boolean>();

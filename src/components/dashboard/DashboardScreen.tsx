@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { NoChildren } from '@/components/family/NoChildren';
 import { GraduationHint } from '@/components/habits/GraduationHint';
 import { PointsSheet } from '@/components/praise/PointsSheet';
 import { PraiseSheet } from '@/components/praise/PraiseSheet';
 import { Button } from '@/components/shared/ui/Button';
 import { Columns } from '@/components/shared/ui/Columns';
-import { EmptyState } from '@/components/shared/ui/EmptyState';
 import { HeaderCard } from '@/components/shared/ui/HeaderCard';
 import { Page } from '@/components/shared/ui/Page';
 import { SectionTitle } from '@/components/shared/ui/SectionTitle';
@@ -41,16 +41,7 @@ export function DashboardScreen() {
         }
       />
       {children.length === 0 ? (
-        <EmptyState
-          picture="hug"
-          title={t('dashboard.firstChild')}
-          text={t('dashboard.firstChildText')}
-          action={{
-            label: t('dashboard.actions.child'),
-            icon: 'add',
-            onPress: () => router.push('/parent/children/new'),
-          }}
-        />
+        <NoChildren />
       ) : (
         <Columns
           left={

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Columns } from '@/components/shared/ui/Columns';
+import { Intro } from '@/components/shared/ui/Intro';
 import { Page } from '@/components/shared/ui/Page';
 import { ScreenHeader } from '@/components/shared/ui/ScreenHeader';
-import { Text } from '@/components/shared/ui/Text';
 
 import { PauseForm } from './PauseForm';
 import { PauseList } from './PauseList';
@@ -13,7 +13,7 @@ export function DaysOffScreen() {
   return (
     <Page>
       <ScreenHeader title={t('daysOff.title')} />
-      <Text color="muted">{t('daysOff.intro')}</Text>
+      <Intro compact picture="beach" text={t('daysOff.intro')} />
       <Columns left={<PauseForm />} right={<PauseList />} />
     </Page>
   );

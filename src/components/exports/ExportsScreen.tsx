@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { Columns } from '@/components/shared/ui/Columns';
 import { Page } from '@/components/shared/ui/Page';
 import { ScreenHeader } from '@/components/shared/ui/ScreenHeader';
 import { SectionTitle } from '@/components/shared/ui/SectionTitle';
@@ -11,15 +12,25 @@ import { FileCards } from './FileCards';
 export function ExportsScreen() {
   const { t } = useTranslation();
   return (
-    <Page width="narrow">
+    <Page>
       <ScreenHeader title={t('settings.rows.exports.label')} />
-      <SectionTitle title={t('exports.paper')} />
-      <ChartCard />
-      <SectionTitle title={t('exports.files.title')} />
-      <FileCards />
-      <Text variant="detail" center>
-        {t('exports.files.note')}
-      </Text>
+      <Columns
+        left={
+          <>
+            <SectionTitle title={t('exports.paper')} />
+            <ChartCard />
+          </>
+        }
+        right={
+          <>
+            <SectionTitle title={t('exports.files.title')} />
+            <FileCards />
+            <Text variant="detail" center>
+              {t('exports.files.note')}
+            </Text>
+          </>
+        }
+      />
     </Page>
   );
 }

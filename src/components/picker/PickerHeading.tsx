@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/shared/ui/Text';
+import { usePageTitle } from '@/components/shared/ui/usePageTitle';
 import { useToday } from '@/hooks/useFamily';
 import { useFormat } from '@/i18n/useFormat';
 import { space } from '@/theme';
 
 export function PickerHeading({ center }: { center?: boolean }) {
   const { t } = useTranslation();
+  usePageTitle(t('picker.title'));
   const format = useFormat();
   const today = useToday();
   return (

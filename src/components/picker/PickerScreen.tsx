@@ -1,4 +1,5 @@
 import { FamilyBoard } from '@/components/board/FamilyBoard';
+import { NoChildren } from '@/components/family/NoChildren';
 import { Grid } from '@/components/shared/ui/Grid';
 import { Page } from '@/components/shared/ui/Page';
 import { QueueNotices } from '@/components/today/QueueNotices';
@@ -6,7 +7,6 @@ import { useOfferedChildren } from '@/hooks/picker/useOfferedChildren';
 import { useWide } from '@/hooks/useWide';
 
 import { ChildTile } from './ChildTile';
-import { NoChildren } from './NoChildren';
 import { ParentTile } from './ParentTile';
 import { PickerHeading } from './PickerHeading';
 
@@ -28,7 +28,7 @@ export function PickerScreen() {
         </Grid>
       ) : (
         <>
-          <NoChildren />
+          <NoChildren href="/parent/children/new?first=1" />
           <ParentTile shape="flat" />
         </>
       )}

@@ -10,6 +10,7 @@ import { IconButton } from '@/components/shared/ui/IconButton';
 import { Page } from '@/components/shared/ui/Page';
 import { Picture } from '@/components/shared/ui/Picture';
 import { Text } from '@/components/shared/ui/Text';
+import { usePageTitle } from '@/components/shared/ui/usePageTitle';
 import { usePinEntry } from '@/hooks/pin/usePinEntry';
 import { usePinLock } from '@/hooks/pin/usePinLock';
 import { useClient, useClientState } from '@/hooks/useClient';
@@ -24,6 +25,7 @@ const ROOM_FOR_PICTURE = 700;
 
 export function PinScreen() {
   const { t } = useTranslation();
+  usePageTitle(t('auth.pin.title'));
   const { parentMode } = useClient();
   const lapsed = useClientState((state) => state.parentMode === 'lapsed');
   const roomy = useWindowDimensions().height >= ROOM_FOR_PICTURE;

@@ -69,10 +69,10 @@ function Actions({ task, onDelete }: { task: Task; onDelete: () => void }) {
   });
   return (
     <Row justify="flex-end" wrap>
-      <Button {...named(t('common.delete'))} tier="outline" onPress={onDelete} />
+      <Button {...named(t('common.delete'))} tier="outline" icon="trash-outline" onPress={onDelete} />
       <Button
         {...named(t('plan.archive.restore'))}
-        tier="secondary"
+        tier="outline"
         icon="arrow-undo-outline"
         busy={busy}
         onPress={() => (needsNewDate ? openTask(task) : restore(task))}

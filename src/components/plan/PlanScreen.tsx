@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { NoChildren } from '@/components/family/NoChildren';
 import { Button } from '@/components/shared/ui/Button';
 import { HeaderCard } from '@/components/shared/ui/HeaderCard';
 import { Page } from '@/components/shared/ui/Page';
@@ -11,7 +12,6 @@ import { useChildren } from '@/hooks/useFamily';
 import { space } from '@/theme';
 
 import { ArchivedList } from './ArchivedList';
-import { NoChildren } from './NoChildren';
 import { RewardList } from './RewardList';
 import { TaskList } from './TaskList';
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/shared/ui/Card';
+import { Columns } from '@/components/shared/ui/Columns';
 import { Page } from '@/components/shared/ui/Page';
 import { ScreenHeader } from '@/components/shared/ui/ScreenHeader';
 import { SectionTitle } from '@/components/shared/ui/SectionTitle';
@@ -28,36 +29,46 @@ export function AppearanceScreen() {
   const { t } = useTranslation();
   const { palette, scheme, language, choosePalette, chooseScheme, chooseLanguage } = useAppearance();
   return (
-    <Page width="narrow">
+    <Page>
       <ScreenHeader title={t('settings.rows.appearance.label')} />
-      <SectionTitle title={t('settings.appearance.here')} />
-      <Card>
-        <Segments
-          label={t('settings.appearance.scheme')}
-          options={SCHEMES.map((option) => ({
-            ...option,
-            label: t(`settings.appearance.schemes.${option.value}`),
-          }))}
-          value={scheme}
-          onChange={chooseScheme}
-        />
-      </Card>
-      <Card>
-        <Segments<Language | null>
-          label={t('settings.appearance.language')}
-          hint={t('settings.appearance.languageHint')}
-          options={[
-            { value: null, label: t('settings.appearance.deviceLanguage') },
-            ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
-          ]}
-          value={language}
-          onChange={chooseLanguage}
-        />
-      </Card>
-      <SectionTitle title={t('settings.appearance.everywhere')} />
-      <Card>
-        <PaletteChoice value={palette} onChange={choosePalette} />
-      </Card>
+      <Columns
+        left={
+          <>
+            <SectionTitle title={t('settings.appearance.here')} />
+            <Card>
+              <Segments
+                label={t('settings.appearance.scheme')}
+                options={SCHEMES.map((option) => ({
+                  ...option,
+                  label: t(`settings.appearance.schemes.${option.value}`),
+                }))}
+                value={scheme}
+                onChange={chooseScheme}
+              />
+            </Card>
+            <Card>
+              <Segments<Language | null>
+                label={t('settings.appearance.language')}
+                hint={t('settings.appearance.languageHint')}
+                options={[
+                  { value: null, label: t('settings.appearance.deviceLanguage') },
+                  ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
+                ]}
+                value={language}
+                onChange={chooseLanguage}
+              />
+            </Card>
+          </>
+        }
+        right={
+          <>
+            <SectionTitle title={t('settings.appearance.everywhere')} />
+            <Card>
+              <PaletteChoice value={palette} onChange={choosePalette} />
+            </Card>
+          </>
+        }
+      />
     </Page>
   );
 }

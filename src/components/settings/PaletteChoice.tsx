@@ -30,7 +30,7 @@ export function PaletteChoice({ value, onChange }: Props) {
   return (
     <Field label={label}>
       <View role="radiogroup" aria-label={label}>
-        <Grid columns={2} wideColumns={3} minCellWidth={120}>
+        <Grid columns={2} minCellWidth={120}>
           {PALETTES.map((palette) => (
             <ThemeProvider key={palette} palette={palette} scheme={scheme}>
               <Preview value={value} onChange={onChange} />

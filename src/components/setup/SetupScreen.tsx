@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { HeaderCard } from '@/components/shared/ui/HeaderCard';
 import { Page } from '@/components/shared/ui/Page';
 import { Picture } from '@/components/shared/ui/Picture';
+import { usePageTitle } from '@/components/shared/ui/usePageTitle';
 import { LoadingScreen } from '@/components/shell/LoadingScreen';
 import { useFamilySetup } from '@/hooks/setup/useFamilySetup';
 import { useInvitations } from '@/hooks/setup/useInvitations';
@@ -13,6 +14,7 @@ import { OtherWays } from './OtherWays';
 
 export function SetupScreen() {
   const { t } = useTranslation();
+  usePageTitle(t('setup.title'));
   const { invitations, drop } = useInvitations();
   const setup = useFamilySetup();
 

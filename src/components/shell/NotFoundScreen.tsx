@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/shared/ui/EmptyState';
 import { Page } from '@/components/shared/ui/Page';
+import { usePageTitle } from '@/components/shared/ui/usePageTitle';
 
 export function NotFoundScreen() {
   const { t } = useTranslation();
+  usePageTitle(t('shell.notFoundTitle'));
   return (
     <Page centered width="narrow">
       <EmptyState

@@ -2,7 +2,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NoChildren } from '@/components/plan/NoChildren';
+import { NoChildren } from '@/components/family/NoChildren';
+import { Intro } from '@/components/shared/ui/Intro';
 import { ItemRow } from '@/components/shared/ui/ItemRow';
 import { Page } from '@/components/shared/ui/Page';
 import { ScreenHeader } from '@/components/shared/ui/ScreenHeader';
@@ -31,7 +32,14 @@ export function StartersScreen() {
   return (
     <Page width="narrow">
       <ScreenHeader title={t('starters.title')} />
-      {children.length > 0 ? <SectionTitle title={t('starters.child')} /> : <NoChildren />}
+      {children.length > 0 ? (
+        <>
+          <Intro picture="lightBulb" text={t('starters.intro')} />
+          <SectionTitle title={t('starters.child')} />
+        </>
+      ) : (
+        <NoChildren />
+      )}
       {children.map(({ id, name, icon, color }) => (
         <AccentProvider key={id} color={color}>
           <ItemRow picture={icon} frame="avatar" title={name} onPress={() => setChosenId(id)} />

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { NoChildren } from '@/components/family/NoChildren';
 import { EditorNotice } from '@/components/plan/EditorNotice';
-import { NoChildren } from '@/components/plan/NoChildren';
 import { Skeleton } from '@/components/shared/ui/Skeleton';
 import { useOpenedFull } from '@/hooks/plan/useOpenedFull';
 import { useClientState } from '@/hooks/useClient';

@@ -61,7 +61,15 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.accent,
   },
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  words: { flexGrow: 1, flexShrink: 1, gap: 3 },
-  right: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: space.sm },
+  // Takes all the spare room beside the right slot, which so spreads only on a line of its own.
+  words: { flexGrow: 1000, flexShrink: 1, gap: 3 },
+  right: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
   detail: { marginTop: -4 },
 }));

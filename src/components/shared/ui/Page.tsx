@@ -11,6 +11,9 @@ import { useInFront } from './useInFront';
 /** What every page shows above its content, such as the offline banner. */
 export const PageNotice = createContext<ReactNode>(null);
 
+/** A browser would let the Tab key into a tab that lies behind another. */
+const OUT_OF_REACH: object = { inert: true };
+
 type Props = {
   children?: ReactNode;
   /** In place of children: a list that scrolls itself, given its `contentContainerStyle`. */
@@ -40,10 +43,9 @@ export function Page({ children, list, scroll = true, scrollRef, width = 'wide',
   }, [inFront, bottomClearance]);
 
   // Padding rather than a maximum width, so that the margins of a wide screen scroll too.
-  const paddingHorizontal = Math.max(
-    space.md + Math.max(insets.left, insets.right),
-    (window.width - maxWidth[width]) / 2,
-  );
+  const marginFor = (widest: number) =>
+    Math.max(space.md + Math.max(insets.left, insets.right), (window.width - widest) / 2);
+  const paddingHorizontal = marginFor(maxWidth[width]);
   const padding = {
     paddingHorizontal,
     paddingTop: space.md,
@@ -60,12 +62,20 @@ export function Page({ children, list, scroll = true, scrollRef, width = 'wide',
 
   return (
     <LinearGradient colors={[colors.page, colors.pageEnd]} style={styles.fill}>
-      <KeyboardAvoidingView role="main" behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
+      <KeyboardAvoidingView
+        {...(!inFront && OUT_OF_REACH)}
+        role="main"
+        behavior="padding"
+        style={[styles.fill, { paddingTop: insets.top }]}
+      >
         {inFront && notice ? <View style={{ paddingHorizontal }}>{notice}</View> : null}
         {list ? list(padding) : body}
         {footer ? (
           <View
-            style={[styles.footer, { paddingHorizontal, paddingBottom: bottomEdge + space.md }]}
+            style={[
+              styles.footer,
+              { paddingHorizontal: marginFor(maxWidth.narrow), paddingBottom: bottomEdge + space.md },
+            ]}
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           >
             {footer}

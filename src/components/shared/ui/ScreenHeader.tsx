@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { usePageTitle } from './usePageTitle';
 
 type Props = { title: string; onBack?: () => void; right?: ReactNode };
 
@@ -13,6 +14,7 @@ const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
 export function ScreenHeader({ title, onBack = goBack, right }: Props) {
   const { t } = useTranslation();
+  usePageTitle(title);
   return (
     <View style={styles.row}>
       <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />

@@ -7,6 +7,7 @@ import { maxWidth, radius, space, target } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { usePageTitle } from './usePageTitle';
 
 type TabLook = { label: string; icon: IconName; badge?: number };
 
@@ -18,6 +19,8 @@ type Props = BottomTabBarProps & {
 export function TabBar({ tabs, state, navigation, insets }: Props) {
   const styles = useStyles();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
+  const current = tabs.find(({ name }) => name === state.routes[state.index]?.name);
+  usePageTitle(current?.label);
   return (
     <View
       role="navigation"
@@ -29,7 +32,7 @@ export function TabBar({ tabs, state, navigation, insets }: Props) {
           <Tab
             key={name}
             {...look}
-            selected={state.routes[state.index]?.name === name}
+            selected={current?.name === name}
             onPress={() => navigation.navigate(name)}
           />
         ))}

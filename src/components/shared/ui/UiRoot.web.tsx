@@ -4,6 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTheme } from '@/hooks/useTheme';
 import { FONT_FILES } from '@/typography';
 import { ConfettiHost } from './Confetti';
+import { keepFocus } from './keepFocus';
 import { useSheetOpen } from './layers';
 import { ToastHost } from './ToastHost';
 
@@ -15,6 +16,8 @@ export function UiRoot({ children }: { children: ReactNode }) {
   const { colors, scheme } = useTheme();
   const sheetOpen = useSheetOpen();
   useFonts({ ...SWAPPED_FONTS, ...Ionicons.font });
+
+  useEffect(() => keepFocus(), []);
 
   useEffect(() => {
     document
@@ -28,6 +31,7 @@ export function UiRoot({ children }: { children: ReactNode }) {
       <style>{`
         :root, :root body { color-scheme: ${scheme}; background: ${colors.page}; }
         :where(:focus-visible) { outline: 2px solid ${colors.text}; outline-offset: 2px; }
+        main:focus-visible { outline: none; }
         :where(input, textarea, [tabindex]) { scroll-margin: 16px 0 96px; }
       `}</style>
       {children}

@@ -1,20 +1,16 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/shared/ui/EmptyState';
 
-export function NoChildren() {
+export function NoChildren({ href = '/parent/children/new' }: { href?: Href }) {
   const { t } = useTranslation();
   return (
     <EmptyState
-      picture="wave"
+      picture="teddyBear"
       title={t('picker.emptyTitle')}
       text={t('picker.emptyText')}
-      action={{
-        label: t('picker.addChild'),
-        icon: 'add',
-        onPress: () => router.navigate('/parent/children/new?first=1'),
-      }}
+      action={{ label: t('picker.addChild'), icon: 'add', onPress: () => router.navigate(href) }}
     />
   );
 }
