@@ -19,7 +19,7 @@ export const es: Wording = {
   transfer: (code, hours) => ({
     subject: 'Tu código de transferencia de Tidyfinch',
     heading: 'Cambia a un teléfono nuevo',
-    body: `En el teléfono nuevo, elige usar un código de transferencia, inicia sesión y escribe este código. Sirve una sola vez, durante ${hours} horas.`,
+    body: `En el teléfono nuevo, elige «Usar código de transferencia», inicia sesión y escribe este código. Sirve una sola vez, durante ${hours} horas.`,
     code,
     footnote:
       'Quien lo escriba pasará a gestionar tu familia y se cerrará la sesión en los demás dispositivos. Crear un código nuevo anula este.',
@@ -35,7 +35,7 @@ export const es: Wording = {
     return {
       subject: `${heading} en Tidyfinch`,
       heading,
-      body: 'Abre Tidyfinch para echar un vistazo y añadir unas palabras de ánimo.',
+      body: 'Abre Pendientes en Tidyfinch para echar un vistazo y añadir un elogio.',
       footnote:
         'Recibes como máximo uno de estos correos por hora. Desactívalos en los ajustes de notificaciones de la aplicación.',
     };

@@ -19,7 +19,7 @@ export const fr: Wording = {
   transfer: (code, hours) => ({
     subject: 'Votre code de transfert Tidyfinch',
     heading: 'Passez à un nouveau téléphone',
-    body: `Sur le nouveau téléphone, choisissez d’utiliser un code de transfert, connectez-vous et saisissez ce code. Il est valable une seule fois, pendant ${hours} heures.`,
+    body: `Sur le nouveau téléphone, choisissez «\u00a0J’ai un code de transfert\u00a0», connectez-vous et saisissez ce code. Il est valable une seule fois, pendant ${hours} heures.`,
     code,
     footnote:
       'La personne qui le saisit reprend votre famille, et tous les autres appareils sont déconnectés. Créer un nouveau code annule celui-ci.',
@@ -27,7 +27,7 @@ export const fr: Wording = {
   invitation: ({ familyName, invitedBy }) => ({
     subject: 'Une famille vous invite sur Tidyfinch',
     heading: 'Rejoignez votre famille',
-    body: `${invitedBy} vous invite à rejoindre « ${familyName} » en tant que parent. Ouvrez Tidyfinch, connectez-vous avec cette adresse et acceptez l’invitation.`,
+    body: `${invitedBy} vous invite à rejoindre «\u00a0${familyName}\u00a0» en tant que parent. Ouvrez Tidyfinch, connectez-vous avec cette adresse et acceptez l’invitation.`,
     footnote: 'Si vous ne connaissez pas cette personne, ignorez cet e-mail.',
   }),
   waiting: (count) => {
@@ -35,7 +35,7 @@ export const fr: Wording = {
     return {
       subject: `${heading} dans Tidyfinch`,
       heading,
-      body: 'Ouvrez Tidyfinch pour y jeter un œil et ajouter un mot d’encouragement.',
+      body: 'Ouvrez l’onglet À valider de Tidyfinch pour y jeter un œil et ajouter un compliment.',
       footnote:
         'Vous recevez au plus un de ces e-mails par heure. Désactivez-les dans les réglages de notification de l’application.',
     };

@@ -19,7 +19,7 @@ export const nl: Wording = {
   transfer: (code, hours) => ({
     subject: 'Je overdrachtscode voor Tidyfinch',
     heading: 'Stap over op een nieuwe telefoon',
-    body: `Kies op de nieuwe telefoon voor een overdrachtscode, log in en vul deze code in. Hij werkt één keer en is ${hours} uur geldig.`,
+    body: `Kies op de nieuwe telefoon ‘Overdrachtscode gebruiken’, log in en vul deze code in. Hij werkt één keer en is ${hours} uur geldig.`,
     code,
     footnote:
       'Wie hem invult, neemt je gezin over, en alle andere apparaten worden uitgelogd. Met een nieuwe code vervalt deze.',
@@ -35,7 +35,7 @@ export const nl: Wording = {
     return {
       subject: `${heading} in Tidyfinch`,
       heading,
-      body: 'Open Tidyfinch om te kijken en een compliment te geven.',
+      body: 'Open Nakijken in Tidyfinch en geef er meteen een compliment bij.',
       footnote:
         'Je krijgt hoogstens één zo’n e-mail per uur. Zet ze uit bij de meldingsinstellingen van de app.',
     };
