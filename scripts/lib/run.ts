@@ -9,6 +9,8 @@ export function run(program: string, args: string[], options: Options = {}) {
   const child = execa(program, args, {
     cwd: fromRoot(),
     preferLocal: true,
+    killSignal: 'SIGINT',
+    forceKillAfterDelay: 15_000,
     stdin: 'ignore',
     stdout: 'inherit',
     stderr: 'inherit',
@@ -16,7 +18,7 @@ export function run(program: string, args: string[], options: Options = {}) {
     env: { ...STAY_LOCAL, ...options.env },
   });
   onExit(() => {
-    child.kill('SIGINT');
+    child.kill();
     return child;
   });
   return child;

@@ -9,6 +9,7 @@ const CHUNKS = '/_expo/static/js/web';
 
 /** A host of its own, with a copy of the export that the test may replace. */
 const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   site: async ({}, provide, testInfo) => {
     expect(process.env.E2E_EXPORT, 'These tests need an export: use `npm run test:e2e`.').toBeDefined();
     const folder = testInfo.outputPath('site');
