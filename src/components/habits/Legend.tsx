@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: space.md,
+    columnGap: 8,
     rowGap: space.xs,
     paddingHorizontal: 4,
   },
