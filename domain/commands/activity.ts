@@ -16,6 +16,10 @@ const decision = z.strictObject({ ...itemRef, approve: z.boolean(), note });
 
 export type Decision = z.output<typeof decision>;
 
+export interface BatchResult {
+  refused: (Refused & { id: string })[];
+}
+
 const AS_CHILD = ['childGone', 'notYourDevice'] as const;
 
 /** What happens day by day: reports, requests, decisions, corrections and praise. */
@@ -38,17 +42,15 @@ export const activityCommands = {
    * Approves or rejects reports, and grants or declines requests. Each item it decides moves on by one
    * revision. One that has changed meanwhile is listed in `refused`, and the others still go through.
    */
-  decide: command('parent', { decisions: field.list(decision, LIMITS.batch) }).returns<{
-    refused: (Refused & { id: string })[];
-  }>(),
-  /** Names the revision that the decision left, and puts the item back in Approvals. */
-  undoDecision: command('parent', itemRef, [
+  decide: command('parent', { decisions: field.list(decision, LIMITS.batch) }).returns<BatchResult>(),
+  /** Each item names the revision that its decision left, and goes back to Approvals or into `refused`. */
+  undoDecisions: command('parent', { items: field.list(z.strictObject(itemRef), LIMITS.batch) }, [
     'changed',
     'childGone',
     'rewardGone',
     'taken',
     'notEnoughPoints',
-  ]),
+  ]).returns<BatchResult>(),
   /** Approves a task that the child never reported, due that day or not. */
   recordTask: command('parent', { ...occurrenceKey, revision, note }, [
     'taskGone',

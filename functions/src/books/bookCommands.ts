@@ -9,7 +9,7 @@ import { excuse } from '../commands/days/excuse';
 import { setCalendar } from '../commands/days/setCalendar';
 import { sync } from '../commands/days/sync';
 import { decide } from '../commands/decisions/decide';
-import { undoDecision } from '../commands/decisions/undoDecision';
+import { undoDecisions } from '../commands/decisions/undoDecisions';
 import { adjustPoints } from '../commands/praise/adjustPoints';
 import { seeMoments } from '../commands/praise/seeMoments';
 import { sendPraise } from '../commands/praise/sendPraise';
@@ -50,7 +50,7 @@ export const bookCommands: { [Name in BookCommandName]: BookCommand<Name> } = {
   cancelRequest,
   seeMoments,
   decide,
-  undoDecision,
+  undoDecisions,
   recordTask,
   excuse,
   adjustPoints,

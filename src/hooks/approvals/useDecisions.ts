@@ -8,7 +8,7 @@ import { showToast } from '@/stores/toasts';
 import type { Decision } from '@domain/commands/activity';
 import { note } from '@domain/input/fields';
 
-import { decideInBatches } from './decideInBatches';
+import { inBatches } from './inBatches';
 import { createDrafts } from './drafts';
 import { useUndoDecision } from './useUndoDecision';
 import type { WaitingItem } from './waitingItems';
@@ -41,7 +41,7 @@ export function useDecisions(onSend: () => void) {
     onSend();
     haptics[approve ? 'celebrate' : 'choose']();
     const decisions = items.map((item) => decisionOn(item, approve));
-    const { decided, refused, failure } = await decideInBatches(client.decide, decisions);
+    const { done: decided, refused, failure } = await inBatches(client.decide, decisions);
     for (const refusal of refused) drafts.change(refusal.id, { refusal });
     if (failure && decided.length === 0) return toastFailure(failure);
 

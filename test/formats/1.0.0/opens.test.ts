@@ -53,7 +53,9 @@ describe('on the server', () => {
     );
     const decisions = [verdict(before.row(BED, ZOE), true), verdict(pending, false)];
     expect(await parent.run('decide', { decisions })).toEqual({ refused: [] });
-    await parent.run('undoDecision', { kind: 'reward', id: granted.id, revision: granted.revision });
+    await parent.run('undoDecisions', {
+      items: [{ kind: 'reward', id: granted.id, revision: granted.revision }],
+    });
 
     const after = await auditBooks(world, family);
     expect(after.points(ZOE)).toEqual({ balance: 35, held: 10 });

@@ -16,7 +16,7 @@ test('a report becomes points, and the points become a reward', async () => {
   const { parent, mia, all, report, application, pointsOf } = await openBooks();
   const reported = await report(mia);
   await parent.run('decide', { decisions: [verdict(reported, true, 'Wrong child')] });
-  await parent.run('undoDecision', { ...refOf(reported), revision: 2 });
+  await parent.run('undoDecisions', { items: [{ ...refOf(reported), revision: 2 }] });
   await parent.run('decide', { decisions: [verdict({ ...reported, revision: 3 }, true, 'So neat')] });
   expect(await all('moments')).toMatchObject([{ kind: 'approval', note: 'So neat', points: 5 }]);
 
@@ -103,7 +103,6 @@ test("another family's ids change nothing in either family", async () => {
     ['applyForReward', other.application(own.mia), 'rewardGone'],
     ['cancelRequest', { id: request.id, revision: 1 }, 'changed'],
     ['seeMoments', { childId: mia, ids: [id] }, 'childGone'],
-    ['undoDecision', refOf(row), 'changed'],
     ['recordTask', { ...keyOf(row), revision: 1, note: null }, 'childGone'],
     ['excuse', { ...keyOf(row), revision: 1, excused: true }, 'childGone'],
     ['adjustPoints', { id, fields: { childId: mia, direction: 'take', points: 1, note: 'No' } }, 'childGone'],
@@ -126,6 +125,7 @@ test("another family's ids change nothing in either family", async () => {
   }
   const { refused } = await own.parent.run('decide', { decisions: [verdict(row, true)] });
   expect(refused).toEqual([{ id: row.id, reason: 'changed' }]);
+  expect(await own.parent.run('undoDecisions', { items: [refOf(row)] })).toEqual({ refused });
   expect(await both()).toEqual(before);
 });
 

@@ -52,7 +52,7 @@ describe.concurrent('at the same moment', { timeout: RACE_TIMEOUT }, () => {
     const mias = await report(mia);
     await parent.run('decide', { decisions: [verdict(mias, false)] });
     const replies = [
-      parent.send('undoDecision', { ...refOf(mias), revision: 2 }),
+      parent.send('undoDecisions', { items: [{ ...refOf(mias), revision: 2 }] }),
       parent.send('actOnTask', action(sam)),
     ];
     expect(await outcomesOf(replies)).toEqual({ ok: 1, taken: 1 });
@@ -63,12 +63,12 @@ describe.concurrent('at the same moment', { timeout: RACE_TIMEOUT }, () => {
     const { parent, mia, report, application, pointsOf } = await openBooks({ trusted: true });
     const paid = await report(mia);
     const replies = [
-      parent.send('undoDecision', refOf(paid)),
+      parent.send('undoDecisions', { items: [refOf(paid)] }),
       parent.send('applyForReward', application(mia)),
     ];
     expect(await outcomesOf(replies)).toEqual({ ok: 1, notEnoughPoints: 1 });
     expect(await pointsOf(mia)).toEqual(
-      (await replies[0]).ok ? { balance: 0, held: 0 } : { balance: 5, held: 5 },
+      (await replies[1]).ok ? { balance: 5, held: 5 } : { balance: 0, held: 0 },
     );
   });
 

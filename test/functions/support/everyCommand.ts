@@ -107,7 +107,7 @@ const inputsFor = ({ founder, invitedParent, locked }, report) => ({
   cancelRequest: { id: requestId, revision: 1 },
   seeMoments: { childId, ids: [id] },
   decide: { decisions: [{ kind: 'task', id: report.id, revision: 1, approve: true, note: 'Well done' }] },
-  undoDecision: { kind: 'task', id: report.id, revision: 1 },
+  undoDecisions: { items: [{ kind: 'task', id: report.id, revision: 1 }] },
   recordTask: { taskId, childId: siblingId, date, revision: 0, note: null },
   excuse: { taskId, childId: siblingId, date, revision: 0, excused: true },
   adjustPoints: { id, fields: gift },

@@ -5,7 +5,7 @@ export const RACE_TIMEOUT = 180_000;
 export async function outcomesOf(replies) {
   const counts = {};
   for (const reply of await Promise.all(replies)) {
-    const outcome = reply.ok ? 'ok' : reply.refused.reason;
+    const outcome = reply.ok ? (reply.result?.refused?.[0]?.reason ?? 'ok') : reply.refused.reason;
     counts[outcome] = (counts[outcome] ?? 0) + 1;
   }
   return counts;

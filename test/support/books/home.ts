@@ -25,10 +25,10 @@ export const emptyFamily = (today = MONDAY, timeZone = 'America/New_York') => ({
   createdAt: midnightOf(timeZone, today) + 8 * HOUR,
 });
 
-/** Resolves to the refusal, or to null if the command went through. */
+/** Resolves to the refusal, a batch's first, or to null if the command went through. */
 export const refusalOf = (command) =>
   command.then(
-    () => null,
+    (result) => result?.refused?.[0] ?? null,
     (error) => (error instanceof Refusal ? error.refused : Promise.reject(error)),
   );
 
@@ -95,8 +95,11 @@ export class Home extends MemoryFamily {
   approve = (item, note = null) => this.run('decide', { decisions: [verdict(item, true, note)] });
   reject = (item, note = null) => this.run('decide', { decisions: [verdict(item, false, note)] });
   complete = async (...card) => this.approve(await this.report(...card));
-  /** Undoes the decision that was made on this report or request. */
-  undo = (decided) => this.run('undoDecision', { ...refOf(decided), revision: decided.revision + 1 });
+  /** Undoes the decisions that were made on these reports or requests. */
+  undo = (...decided) =>
+    this.run('undoDecisions', {
+      items: decided.map((item) => ({ ...refOf(item), revision: item.revision + 1 })),
+    });
   record = (row) => this.run('recordTask', { ...keyOf(row), revision: row.revision, note: null });
   excuse = (row, excused = true) => this.run('excuse', { ...keyOf(row), revision: row.revision, excused });
 }

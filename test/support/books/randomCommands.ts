@@ -52,7 +52,7 @@ export function randomCommands(home, { pick, chance, uuid }) {
 
   // prettier-ignore
   return {
-    sync: [1, () => ({})],
+    sync: [3, () => ({})],
     setCalendar: [1, () => ({ timeZone: pick(['Pacific/Kiritimati', 'Europe/Paris', 'Pacific/Pago_Pago']), weekStart: pick([0, 1]) })],
     addPause: [2, () => ({ id: uuid(), fields: { childId: pick([null, any('children').id]), from: day(-61, -30, -4, -2), to: day(-2, -1, 0, 2) } })],
     endPause: [2, () => ({ id: pick(home.family.pauses)?.id ?? uuid(), keepPast: chance(0.5) })],
@@ -74,7 +74,7 @@ export function randomCommands(home, { pick, chance, uuid }) {
     cancelRequest: [2, () => named(any('requests'))],
     seeMoments: [1, () => ({ childId: any('children').id, ids: some(home.all('moments')).map(({ id }) => id) })],
     decide: [10, () => ({ decisions: some(items('reported', 'pending')).map((item) => verdict(item, chance(0.6), note())) })],
-    undoDecision: [7, () => refOf(pick(chance(0.3) ? rejected() : items('approved', 'granted', 'declined').slice(-8)) ?? any('requests'))],
+    undoDecisions: [7, () => ({ items: Array.from({ length: pick([1, 1, 3]) }, () => refOf(pick(chance(0.3) ? rejected() : items('approved', 'granted', 'declined').slice(-8)) ?? any('requests'))) })],
     recordTask: [5, () => ({ ...card(0, 0, -1, -2, -35, 1), note: note() })],
     excuse: [5, () => ({ ...card(0, -1, 1, 2, 40), excused: chance(0.7) })],
     adjustPoints: [3, () => ({ id: uuid(), fields: { childId: any('children').id, direction: pick(['give', 'take']), points: pick([4, 15]), note: 'Because' } })],

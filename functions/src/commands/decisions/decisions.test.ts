@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { makeHome, MONDAY, refusalOf, TUESDAY, WEDNESDAY } from '../../../../test/support/books/home';
+import { makeHome, MONDAY, TUESDAY, WEDNESDAY } from '../../../../test/support/books/home';
 import { verdict } from '../../../../test/support/books/plans';
 
 test("Slow parent: Monday's report is still there on Wednesday and pays; Wednesday's own is open", async () => {
@@ -66,7 +66,9 @@ test('an approval cannot be undone once its points are held or spent', async () 
   const report = await home.report(task, mia);
   await home.approve(report);
   await home.apply(await home.addReward(3), mia);
-  expect(await refusalOf(home.undo(report))).toEqual({ reason: 'notEnoughPoints', available: 2 });
+  expect(await home.undo(report)).toEqual({
+    refused: [{ id: report.id, reason: 'notEnoughPoints', available: 2 }],
+  });
 });
 
 test('an undone grant returns the points as held, and an undone decline holds them again', async () => {
@@ -100,4 +102,15 @@ test('an undone approval takes its praise back, and the praise before it shows a
   await home.undo(mistaken);
   expect(home.child(mia).lastPraise.note).toBe('So neat');
   expect(home.all('moments')).toMatchObject([{ note: 'So neat' }]);
+});
+
+test('a batch is undone as one, with all of its praise', async () => {
+  const { home, task, mia } = await makeHome();
+  const reports = [await home.report(task, mia), await home.report(await home.addTask([mia]), mia)];
+  await home.approve(reports[0], 'So neat');
+  await home.approve(reports[1], 'So quick');
+
+  expect(await home.undo(...reports)).toEqual({ refused: [] });
+  expect(home.deltas()).toEqual([5, 5, -5, -5]);
+  expect(home.child(mia).lastPraise).toBeNull();
 });

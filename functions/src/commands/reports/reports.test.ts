@@ -51,7 +51,7 @@ test('a trusted task pays at once, but not after a parent has said no', async ()
   expect(paid).toMatchObject({ status: 'approved', pointsAwarded: 5, revision: 1 });
   expect(await reasonOf(home.act('undo', task, mia))).toBe('alreadyDecided');
 
-  await home.run('undoDecision', { kind: 'task', id: paid.id, revision: 1 });
+  await home.run('undoDecisions', { items: [{ kind: 'task', id: paid.id, revision: 1 }] });
   await home.reject(home.row(task, mia), 'The pillow is on the floor');
   expect(await reasonOf(home.report(task, mia))).toBe('alreadyDecided');
   expect(await home.act('retry', task, mia)).toMatchObject({ status: 'open', praise: null });
@@ -96,7 +96,7 @@ test('a parent records a forgotten task, and undoing that leaves it missed again
   const recorded = await home.record(home.row(task, mia, MONDAY));
   expect(home.row(task, mia, MONDAY)).toMatchObject({ status: 'approved', pointsAwarded: 5 });
 
-  await home.run('undoDecision', recorded);
+  await home.run('undoDecisions', { items: [recorded] });
   expect(home.row(task, mia, MONDAY).status).toBe('missed');
   expect(home.deltas()).toEqual([5, -5]);
   expect(await reasonOf(home.record(home.row(task, mia, WEDNESDAY)))).toBe('futureDay');

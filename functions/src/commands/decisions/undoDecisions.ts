@@ -10,6 +10,7 @@ import { orRefuse } from '../../books/guards';
 import { readCard, readWish } from '../../books/lookups';
 import { latestKeepsakes } from '../../books/queries';
 import { withBooks, type BookCommand } from '../../books/withBooks';
+import { eachItem } from './eachItem';
 
 async function outcomeOf(books: Books, { kind, id, revision }: ItemRef) {
   if (kind === 'task') {
@@ -20,18 +21,18 @@ async function outcomeOf(books: Books, { kind, id, revision }: ItemRef) {
   return undoRequestDecision(wish, await books.get('rewards', wish.request.rewardId), revision);
 }
 
-async function restoreEarlierPraise(books: Books, child: Child, withdrawn: string[]) {
-  const keepsakes = await books.list(latestKeepsakes(child.id));
-  const earlier = keepsakes.find((moment) => hasPraise(moment) && !withdrawn.includes(moment.id));
-  books.save('children', withLastPraise(child, earlier));
+async function restoreEarlierPraise(books: Books, child: Child) {
+  const ids = (await books.list(latestKeepsakes(child.id))).map(({ id }) => id);
+  // Read again by id, which leaves out those withdrawn in this transaction.
+  books.save('children', withLastPraise(child, (await books.getMany('moments', ids)).find(hasPraise)));
 }
 
-export const undoDecision: BookCommand<'undoDecision'> = (item, call) =>
-  withBooks(call, async (books) => {
-    const outcome = await outcomeOf(books, item);
-    await enter(books, outcome);
-    const { child, withdrawn = [] } = outcome;
-    if (child?.lastPraise && withdrawn.includes(child.lastPraise.id)) {
-      await restoreEarlierPraise(books, child, withdrawn);
-    }
-  });
+async function undo(books: Books, item: ItemRef) {
+  const outcome = await outcomeOf(books, item);
+  await enter(books, outcome);
+  const { child, withdrawn = [] } = outcome;
+  if (child?.lastPraise && withdrawn.includes(child.lastPraise.id)) await restoreEarlierPraise(books, child);
+}
+
+export const undoDecisions: BookCommand<'undoDecisions'> = ({ items }, call) =>
+  withBooks(call, (books) => eachItem(books, items, (item) => undo(books, item)));
