@@ -86,7 +86,8 @@ export function createQueue(core: Core, server: Server, copyKeeper: CopyKeeper) 
         if (kind === 'undo' && lastWaitingOn(action)) await keeper.reload();
         const last = lastWaitingOn(action);
         if (!familyId || last?.action.kind === kind) return;
-        if (kind === 'undo' && last?.action.kind === 'report' && !last.sent) return keeper.remove(last);
+        const cancelsLast = kind === 'undo' && last?.action.kind === 'report' && !last.sent;
+        if (cancelsLast && (await keeper.withdraw(last))) return;
         // Time orders it among actions that this tab has not read yet.
         const place = Math.max((store.getState().queue.at(-1)?.place ?? 0) + 1, action.at);
         await keeper.put({ action, familyId, place, sent: false, refused: null });

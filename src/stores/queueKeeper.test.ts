@@ -78,3 +78,13 @@ test('an action that storage will not remove is sent once, not for ever', async 
   await clock.pass(120_000);
   expect([received(), app.state().queue]).toEqual([['report', 'report'], []]);
 });
+
+test('an undo follows an unsent report that storage will not remove', async () => {
+  const { device, app, link, disk, clock } = await withTwoQueued();
+  disk.refusesRemovals = true;
+  await app.tap('undo');
+  const reopened = await device.relaunch();
+  link.set('up');
+  await clock.pass(10_000);
+  expect([reopened.statuses(), reopened.state().queue]).toEqual([['open', 'reported'], []]);
+});

@@ -49,6 +49,13 @@ export function createQueueKeeper({ store, platform }: Core, copyKeeper: CopyKee
     erase: saved.erase,
     remove: (entry: QueuedAction) => remove(entry.familyId, idOf(entry)),
 
+    /** False if storage keeps it, from where the next launch would send it after all. */
+    async withdraw(entry: QueuedAction) {
+      const isGone = await saved.remove(entry.familyId, idOf(entry));
+      if (isGone) store.setState((state) => without(state, idOf(entry)));
+      return isGone;
+    },
+
     /** Takes over what storage holds, and saves again what only the store has. False if it could not look. */
     async reload() {
       const familyId = familyNow();

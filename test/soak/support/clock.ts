@@ -1,5 +1,7 @@
 import { setImmediate as breathe, setTimeout as sleep } from 'node:timers/promises';
 
+import { MINUTE } from '@domain/days';
+
 /** Listeners answer in real time, and slowly on a busy machine. */
 const REAL_PATIENCE = 60_000;
 
@@ -52,10 +54,9 @@ export function createClock(start, realPatience = REAL_PATIENCE) {
     async until(promise) {
       let isSettled = false;
       void Promise.allSettled([promise]).then(() => (isSettled = true));
-      await clock.pass(30);
-      await clock.waitFor(() => {
-        if (!isSettled) throw new Error('It never finished.');
-      });
+      const deadline = clock.now + 5 * MINUTE;
+      while (!isSettled && clock.now < deadline) await clock.pass(30);
+      if (!isSettled) throw new Error('It never finished.');
       return promise;
     },
   };
