@@ -57,8 +57,10 @@ export function applyChildAction(
   if (!row) throw new Refusal('taskGone');
   if (row.actionIds.includes(action.id)) return { row, moved: false };
 
-  const change = MOVES[action.kind](row, action, situation);
-  const actionIds = [...row.actionIds, action.id].slice(-REMEMBERED_ACTIONS);
+  // A cancelled report counts as answered, in case it is still on its way.
+  const unseen = action.cancels && !row.actionIds.includes(action.cancels) ? [action.cancels] : [];
+  const change = unseen.length > 0 ? 'done already' : MOVES[action.kind](row, action, situation);
+  const actionIds = [...row.actionIds, ...unseen, action.id].slice(-REMEMBERED_ACTIONS);
   return change === 'done already'
     ? { row: { ...row, actionIds }, moved: false }
     : { row: { ...row, ...change, actionIds, revision: row.revision + 1 }, moved: true };

@@ -26,7 +26,13 @@ const AS_CHILD = ['childGone', 'notYourDevice'] as const;
 export const activityCommands = {
   actOnTask: command(
     'family',
-    { id, kind: z.enum(CHILD_ACTION_KINDS), ...occurrenceKey, at: z.int().check(z.minimum(0)) },
+    {
+      id,
+      kind: z.enum(CHILD_ACTION_KINDS),
+      ...occurrenceKey,
+      at: z.int().check(z.minimum(0)),
+      cancels: z.optional(id),
+    },
     [...AS_CHILD, 'taskGone', 'futureDay', 'notDue', 'taken', 'alreadyDecided'],
   ).returns<Occurrence>(),
   /** `cost` is the one the child saw; a reward repriced meanwhile is refused as changed. */

@@ -90,6 +90,8 @@ export interface ChildAction extends OccurrenceKey {
   id: string;
   kind: (typeof CHILD_ACTION_KINDS)[number];
   at: Instant;
+  /** On an undo: the report it replaces in the queue. If that never arrived, there is nothing to undo. */
+  cancels?: string;
 }
 
 export interface Habit {

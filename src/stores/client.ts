@@ -90,7 +90,7 @@ export function createClient({ loadBackend, pushNotifier }: Services, platform: 
         core.watch((state) => state.identity, queue.flush),
         core.watch(
           (state) => state.copy.family?.id,
-          (familyId) => familyId && queue.loadWithoutCopy().then(queue.flush),
+          (familyId) => familyId && queue.load().then(queue.flush),
         ),
       );
       backend().catch(() => store.setState({ offline: true }));

@@ -16,6 +16,7 @@ export function createQueue(core: Core, server: Server, copyKeeper: CopyKeeper) 
   // Changes take turns so that an undo cannot remove a report in the instant it is being sent.
   const change = inTurn();
   const sending = inTurn();
+  const madeSinceLaunch = new Set<string>();
 
   const isCurrent = (entry: QueuedAction) => store.getState().copy.family?.id === entry.familyId;
   const pending = () => store.getState().queue.filter((entry) => !entry.refused);
@@ -62,19 +63,12 @@ export function createQueue(core: Core, server: Server, copyKeeper: CopyKeeper) 
       while (entry && (await deliver(entry))) entry = await takeNext();
     });
 
-  async function load() {
-    if (!(await keeper.reload())) store.setState({ queueUnreadable: true });
-  }
-
   return {
     flush,
-    load: () => change(load),
 
-    /** Storage that lost the copy may also have refused to note that an action was sent. */
-    loadWithoutCopy: () =>
+    load: () =>
       change(async () => {
-        await load();
-        for (const entry of pending()) if (!entry.sent) await keeper.put({ ...entry, sent: true });
+        if (!(await keeper.reload())) store.setState({ queueUnreadable: true });
       }),
 
     /** Resolves once the action is saved and shown. It is sent in the background. */
@@ -86,11 +80,16 @@ export function createQueue(core: Core, server: Server, copyKeeper: CopyKeeper) 
         if (kind === 'undo' && lastWaitingOn(action)) await keeper.reload();
         const last = lastWaitingOn(action);
         if (!familyId || last?.action.kind === kind) return;
-        const cancelsLast = kind === 'undo' && last?.action.kind === 'report' && !last.sent;
-        if (cancelsLast && (await keeper.withdraw(last))) return;
+        const unsent = kind === 'undo' && last?.action.kind === 'report' && !last.sent ? last : undefined;
+        if (unsent && madeSinceLaunch.has(unsent.action.id) && (await keeper.withdraw(unsent))) return;
+
+        // An earlier launch may have sent it while storage refused to note that. The server knows.
+        const queued = unsent ? { ...action, cancels: unsent.action.id } : action;
         // Time orders it among actions that this tab has not read yet.
         const place = Math.max((store.getState().queue.at(-1)?.place ?? 0) + 1, action.at);
-        await keeper.put({ action, familyId, place, sent: false, refused: null });
+        madeSinceLaunch.add(action.id);
+        await keeper.put({ action: queued, familyId, place, sent: false, refused: null });
+        if (unsent) await keeper.remove(unsent);
       });
       void flush();
     },

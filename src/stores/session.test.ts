@@ -36,3 +36,15 @@ test('a lost sign-in wipes the copy, and the queue goes out when the family is b
   await clock.pass(10_000);
   expect(stored()).toEqual(['reported']);
 });
+
+test('a sign-in is finished when the network drops right after it and comes back', async () => {
+  const { device, app, link, clock } = await openInMemory();
+  const { signIn } = device;
+  await app.finish(app.session.signOut());
+  device.setSignIn(signIn);
+  link.set('dead');
+  await clock.pass(10_000);
+  link.set('up');
+  await clock.pass(20_000);
+  expect([app.isReady(), app.state().offline]).toEqual([true, false]);
+});

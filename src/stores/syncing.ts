@@ -26,10 +26,10 @@ export function runSyncing(
   const isFarFrom = (expected: number) => Math.abs(platform.now() - expected) > MINUTE;
 
   async function sync() {
+    if (!store.getState().identity) void session.identify();
     if (store.getState().session === 'signedOut') return;
     cancelSync?.();
     underWay += 1;
-    if (!store.getState().identity) void session.identify();
     const { identity } = store.getState();
     const startedAt = platform.now();
     const outcome = await server.attempt('sync', {});

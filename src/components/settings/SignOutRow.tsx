@@ -11,7 +11,11 @@ import { occurrenceId } from '@domain/occurrences';
 
 /** Several actions on one card are one report. */
 const countUnsent = ({ queue }: ClientState) =>
-  new Set(queue.filter(({ refused }) => !refused).map(({ action }) => occurrenceId(action))).size;
+  new Set(
+    queue
+      .filter(({ refused, action }) => !refused && !action.cancels)
+      .map(({ action }) => occurrenceId(action)),
+  ).size;
 
 export function SignOutRow() {
   const { t } = useTranslation();

@@ -8,7 +8,9 @@ import { cardsOf, type DayCard } from '@domain/dayCards';
 import { occurrenceId } from '@domain/occurrences';
 
 const selectUnsentIds = derive([(state) => state.queue, (state) => state.offline], (queue, offline) =>
-  queue.filter(({ refused }) => offline && !refused).map(({ action }) => occurrenceId(action)),
+  queue
+    .filter(({ refused, action }) => offline && !refused && !action.cancels)
+    .map(({ action }) => occurrenceId(action)),
 );
 
 const selectFamilyDay = derive(

@@ -98,9 +98,12 @@ export function createOracle() {
       if (name !== 'actOnTask') return;
       const tap = Object.assign(taps.get(input.id), { served: true });
       if (input.kind !== tap.kind || cardOf(input) !== tap.card) breaches.push(`Altered: ${describe(tap)}`);
+      const cancelled = neighbours(tap).find(({ id }) => tap.kind === 'undo' && id === input.cancels);
+      if (cancelled && !cancelled.accepted) cancelled.withdrawn = tap.withdrawn = true;
       if (!reply.ok) return void tap.refusals.push(reply.refused.reason);
       if (tap.accepted) return;
       tap.accepted = true;
+      if (tap.withdrawn) return;
 
       if (NEVER_LEAVES[tap.kind].includes(reply.result.status)) breaches.push(`No effect: ${describe(tap)}`);
       const isOvertaken = neighbours(tap).some(({ place, accepted }) => accepted && place > tap.place);
