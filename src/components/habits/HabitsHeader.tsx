@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ChildChoice } from '@/components/family/ChildChoice';
-import { Button } from '@/components/shared/ui/Button';
 import { HeaderCard } from '@/components/shared/ui/HeaderCard';
+import { IconButton } from '@/components/shared/ui/IconButton';
 import { Picture } from '@/components/shared/ui/Picture';
 import { ScreenHeader } from '@/components/shared/ui/ScreenHeader';
 import { useChildren } from '@/hooks/useFamily';
@@ -17,11 +17,9 @@ export function HabitsHeader({ child: { id, name, icon } }: { child: Child }) {
       <ScreenHeader
         title={t('habits.screen')}
         right={
-          <Button
-            tier="outline"
+          <IconButton
             icon="create-outline"
-            label={t('common.edit')}
-            spokenLabel={t('habits.edit', { name })}
+            label={t('habits.edit', { name })}
             onPress={() => router.push(`/parent/children/${id}`)}
           />
         }

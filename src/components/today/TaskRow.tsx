@@ -36,13 +36,15 @@ export const TaskRow = memo(function TaskRow({ card }: { card: DayCard }) {
           <Picture id={icon} frame="tile" size={PICTURE_SIZE} />
           <View style={styles.words}>
             <Text variant="strong">{title}</Text>
-            <View style={styles.line}>
-              {lead ? <Picture id="star" size={17} label={t('common.pointsLabel')} /> : null}
-              {card.graduated ? <Picture id="graduationCap" size={17} /> : null}
-              <Text variant="detail" style={styles.facts}>
-                {lead}
-                <CardWords card={card} run={run} />
-              </Text>
+            <View style={styles.lines}>
+              <View style={styles.line}>
+                {lead ? <Picture id="star" size={17} label={t('common.pointsLabel')} /> : null}
+                {card.graduated ? <Picture id="graduationCap" size={17} /> : null}
+                <Text variant="detail" style={styles.facts}>
+                  {lead}
+                  <CardWords card={card} run={run} />
+                </Text>
+              </View>
               {undo ? (
                 <Tappable aria-label={undo.spokenLabel} onPress={undo.onPress} style={styles.undo}>
                   <Text variant="detail" style={styles.link}>
@@ -87,7 +89,8 @@ const styles = StyleSheet.create({
   // Takes all the spare room beside the button, which so grows only on a line of its own.
   main: { flexDirection: 'row', flexGrow: 1000, flexShrink: 1, alignItems: 'center', gap: space.sm },
   words: { flex: 1, justifyContent: 'center', gap: 2, minHeight: target.large },
-  line: { flexDirection: 'row', alignItems: 'flex-start', gap: 4 },
+  lines: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: space.xs },
+  line: { flexDirection: 'row', flexShrink: 1, alignItems: 'flex-start', gap: 4 },
   facts: { flexShrink: 1 },
   // A full-sized target that takes only a line's height.
   undo: {
@@ -99,13 +102,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm,
   },
   link: { textDecorationLine: 'underline' },
-  end: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    maxWidth: '100%',
-    minHeight: target.large,
-  },
+  end: { flexGrow: 1, alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
   button: { alignSelf: 'stretch', paddingHorizontal: space.md },
 });
