@@ -5,6 +5,8 @@ import { ensureServices } from './lib/services';
 
 const FULL_SCALE = { seed: 1, actions: 10_000, days: 366, families: 200, minutes: 45 };
 
+const YEAR = 'test/soak/year.test.ts';
+
 /** Races, guesses, bad input, other families' ids and a failing mail server. */
 const SERVER_TESTS = [
   'books/races',
@@ -32,11 +34,14 @@ function readScale() {
 runScript(async () => {
   const env = { SOAK_SCALE: JSON.stringify(readScale()) };
   await ensureServices();
-  const files = ['test/soak', ...SERVER_TESTS.map((name) => `test/functions/${name}.test.ts`)];
-  await run('vitest', ['run', '--disableConsoleIntercept', '--maxWorkers', '2', ...files], { env }).catch(
-    () => {
-      throw new Problem('The soak found a breach: see above.');
-    },
-  );
+  const test = (...args: string[]) =>
+    run('vitest', ['run', '--disableConsoleIntercept', '--maxWorkers', '1', ...args], { env });
+
+  // The year takes as long as all the rest.
+  const parts = await Promise.allSettled([
+    test(YEAR),
+    test('test/soak', ...SERVER_TESTS.map((name) => `test/functions/${name}.test.ts`), '--exclude', YEAR),
+  ]);
+  if (parts.some(({ status }) => status === 'rejected')) throw new Problem('The soak failed: see above.');
   console.log('The soak is clean.');
 });

@@ -79,7 +79,8 @@ export function createQueue(core: Core, server: Server, copyKeeper: CopyKeeper) 
         // Another tab may have sent the report.
         if (kind === 'undo' && lastWaitingOn(action)) await keeper.reload();
         const last = lastWaitingOn(action);
-        if (!familyId || last?.action.kind === kind) return;
+        const isDoubleTap = last?.action.kind === kind && !last.action.cancels;
+        if (!familyId || isDoubleTap) return;
         const unsent = kind === 'undo' && last?.action.kind === 'report' && !last.sent ? last : undefined;
         if (unsent && madeSinceLaunch.has(unsent.action.id) && (await keeper.withdraw(unsent))) return;
 
