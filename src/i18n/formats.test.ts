@@ -33,6 +33,8 @@ test('an instant is written in the zone given', () => {
 test('names and numbers follow the language', () => {
   const dutch = createFormats('nl-BE', true);
   expect(dutch.weekday(3)).toBe('woensdag');
+  expect(dutch.dayHeading('2027-01-06')).toBe('Woensdag 6 januari');
+  expect(dutch.monthName('2027-01')).toBe('Januari');
   expect(dutch.number(10000)).toBe('10.000');
   expect([5, -10, 0].map(british.signed)).toEqual(['+5', '−10', '0']);
   expect(british.percent(0.75)).toBe('75%');

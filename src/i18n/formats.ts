@@ -18,6 +18,9 @@ const PATTERNS = {
 
 type Pattern = keyof typeof PATTERNS;
 
+/** French, Spanish and Dutch write days and months in lower case, except to open a heading. */
+const asHeading = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
 /** Formatters for one locale. Intl instances are slow to make, so each is made at first use and kept. */
 export function createFormats(locale: string, uses24hourClock: boolean | null, t: TFunction) {
   const hourCycle = uses24hourClock === null ? undefined : uses24hourClock ? 'h23' : 'h12';
@@ -39,6 +42,7 @@ export function createFormats(locale: string, uses24hourClock: boolean | null, t
   return {
     /** `YYYY-MM-DD` as "Thursday 7 January". */
     dayLong: writeDay('dayLong'),
+    dayHeading: (day: string) => asHeading(writeDay('dayLong')(day)),
     /** "Fri 8 Jan" */
     dayShort: writeDay('dayShort'),
     /** "8 Jan" */
@@ -47,8 +51,8 @@ export function createFormats(locale: string, uses24hourClock: boolean | null, t
     dayWithYear: writeDay('dayWithYear'),
     /** `YYYY-MM` as "January 2027". */
     month: (month: string) => write('month', Date.parse(`${month}-01`)),
-    /** "January" */
-    monthName: (month: string) => write('monthName', Date.parse(`${month}-01`)),
+    /** "January", as a heading. */
+    monthName: (month: string) => asHeading(write('monthName', Date.parse(`${month}-01`))),
     /** Weekday 0 is Sunday, as 1 January 2023 was. */
     weekday: (weekday: number, width: 'narrow' | 'short' | 'long' = 'long') =>
       write(width, Date.UTC(2023, 0, 1 + weekday)),

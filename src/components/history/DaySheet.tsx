@@ -23,7 +23,7 @@ export function DaySheet({ day, summaries, onClose }: Props) {
   const calendar = useCalendar();
   const tasks = useTasks();
   const children = useChildren();
-  const dayName = useFormat().dayLong(day);
+  const dayName = useFormat().dayHeading(day);
   const { lines, stored } = useDay(day, summaries);
   const [recording, setRecording] = useState(false);
   const unlisted = stored
