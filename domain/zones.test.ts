@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { isTimeZone, wallClock } from './zones';
 
@@ -21,4 +21,17 @@ test('only a named zone is a time zone', () => {
     'Europe/Brussels',
     'UTC',
   ]);
+});
+
+test('a phone older than the name of the family’s zone still tells its time', () => {
+  const Real = Intl.DateTimeFormat;
+  const spy = vi.spyOn(Intl, 'DateTimeFormat').mockImplementation(function (locale, options) {
+    if (options.timeZone === 'Europe/Kyiv') throw new RangeError('Invalid timezone name!');
+    return new Real(locale, options);
+  });
+  onTestFinished(() => spy.mockRestore());
+  expect(wallClock('Europe/Kyiv', Date.parse('2027-01-07T22:30Z'))).toEqual({
+    day: '2027-01-08',
+    time: '00:30',
+  });
 });

@@ -1,5 +1,22 @@
 import type { Day, Instant, Time } from './days';
 
+/** A phone knows only the zones of its last system update. These younger names have an older equal. */
+const OLDER_NAMES = new Map([
+  ['America/Ciudad_Juarez', 'America/Denver'],
+  ['America/Coyhaique', 'America/Punta_Arenas'],
+  ['America/Nuuk', 'America/Godthab'],
+  ['Asia/Kolkata', 'Asia/Calcutta'],
+  ['Asia/Yangon', 'Asia/Rangoon'],
+  ['Europe/Kyiv', 'Europe/Kiev'],
+  ['Pacific/Kanton', 'Pacific/Enderbury'],
+]);
+
+/** The family's zone may have been chosen on a newer device than this one. */
+export function nameKnownHere(timeZone: string) {
+  const older = OLDER_NAMES.get(timeZone);
+  return older && !isTimeZone(timeZone) ? older : timeZone;
+}
+
 const formats = new Map<string, Intl.DateTimeFormat>();
 
 // Hermes mislabels parts once names are asked for, and dayjs's zone plugin asks. Numbers only.
@@ -7,7 +24,7 @@ function formatFor(timeZone: string) {
   const format =
     formats.get(timeZone) ??
     new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: nameKnownHere(timeZone),
       year: 'numeric',
       month: 'numeric',
       day: 'numeric',

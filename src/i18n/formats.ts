@@ -1,3 +1,4 @@
+import { nameKnownHere } from '@domain/zones';
 import type { TFunction } from 'i18next';
 
 const CLOCK = { hour: 'numeric', minute: '2-digit' } as const;
@@ -32,7 +33,8 @@ export function createFormats(locale: string, uses24hourClock: boolean | null, t
   function write(pattern: Pattern, epochMs: number, timeZone = 'UTC') {
     const key = `${pattern} ${timeZone}`;
     const format =
-      dates.get(key) ?? new Intl.DateTimeFormat(locale, { ...PATTERNS[pattern], hourCycle, timeZone });
+      dates.get(key) ??
+      new Intl.DateTimeFormat(locale, { ...PATTERNS[pattern], hourCycle, timeZone: nameKnownHere(timeZone) });
     dates.set(key, format);
     return format.format(epochMs);
   }
