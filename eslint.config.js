@@ -1,5 +1,6 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const hermesLacks = require('./test/native/support/hermesLacks.json');
 
 const TESTS = ['**/*.test.{ts,tsx}'];
 
@@ -20,8 +21,29 @@ const zones = [
 
 const NO_CLOCK = 'domain/ reads no clock and draws no random number: take it as an argument.';
 
+const NOT_ON_PHONES = 'Browsers and Node have this, but phones cannot count on it. See docs/phones.md.';
+
+const missingOnPhones = Object.entries(hermesLacks).flatMap(([object, properties]) =>
+  properties.map((property) => ({
+    ...(object.endsWith('.prototype') ? { allowObjects: ['z'] } : { object }),
+    property,
+    message: NOT_ON_PHONES,
+  })),
+);
+
+const BROWSER_GLOBALS = [
+  'crypto',
+  'document',
+  'history',
+  'Iterator',
+  'localStorage',
+  'location',
+  'navigator',
+  'window',
+];
+
 module.exports = defineConfig([
-  globalIgnores(['dist', 'dev/build', 'dev/public', 'functions/lib', 'test-results', '**/.expo']),
+  globalIgnores(['**/dist', 'dev/build', 'dev/public', 'functions/lib', 'test-results', '**/.expo']),
   expo,
   {
     settings: { 'import/resolver': { typescript: { project: `${__dirname}/tsconfig.json` } } },
@@ -47,6 +69,22 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         { patterns: [{ regex: '^@?firebase', message: 'Only services/ and config/ import Firebase.' }] },
+      ],
+    },
+  },
+  {
+    files: ['index.tsx', '{app,src,domain}/**/*.{ts,tsx}'],
+    ignores: [
+      ...TESTS,
+      '**/*.web.{ts,tsx}',
+      // These reach for the browser only when they run in one.
+      'src/**/{LeaveGuard.tsx,deviceCalendar.ts,i18n.ts,keepFocus.ts,usePageTitle.ts}',
+    ],
+    rules: {
+      'no-restricted-properties': ['error', ...missingOnPhones],
+      'no-restricted-globals': [
+        'error',
+        ...BROWSER_GLOBALS.map((name) => ({ name, message: NOT_ON_PHONES })),
       ],
     },
   },

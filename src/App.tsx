@@ -1,6 +1,7 @@
 import '@/i18n/i18n';
 
 import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { useState } from 'react';
 
 import { routes } from '@/config/routes';
@@ -9,6 +10,9 @@ import { useLaunch } from '@/hooks/useLaunch';
 import { expoPlatform } from '@/services/expoPlatform';
 import type { Services } from '@/services/services';
 import { createClient } from '@/stores/client';
+
+// Left alone it goes with the first view, which is blank until the fonts are in. UiRoot hides it.
+void preventAutoHideAsync();
 
 export function App({ services }: { services: Services }) {
   const [client] = useState(() => createClient(services, expoPlatform));

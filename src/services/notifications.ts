@@ -41,7 +41,11 @@ async function nameChannel(name: string) {
 }
 
 export const systemNotifications: SystemNotifications = {
-  readPermission: async () => (await Notifications.getPermissionsAsync()).status,
+  async readPermission() {
+    const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    // Android says "denied" even before it has asked.
+    return status === 'denied' && !granted && canAskAgain ? 'undetermined' : status;
+  },
 
   async askPermission(channelName) {
     // Android shows no prompt for an app without a channel.

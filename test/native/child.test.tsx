@@ -1,18 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { speak } from 'expo-speech';
-import { Dimensions } from 'react-native';
-import * as cardFacts from '@/hooks/today/useCardFacts';
+import { useCardFacts as drawn } from '@/hooks/today/useCardFacts';
 import { haptics } from '@/services/haptics';
 import { CHILD_COLORS } from '@domain/looks';
 import { memoryBackend } from './support/memoryBackend';
-import { goTo, press, renderApp } from './support/renderApp';
+import { goTo, press, renderApp, setWindow } from './support/renderApp';
 
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: async () => {} }));
+jest.mock('@/hooks/today/useCardFacts', () => {
+  const actual = jest.requireActual('@/hooks/today/useCardFacts');
+  return { ...actual, useCardFacts: jest.fn(actual.useCardFacts) };
+});
 
-const setWidth = (width) => Dimensions.set({ window: { width, height: 844, scale: 2, fontScale: 1 } });
-
-beforeEach(() => setWidth(390));
+beforeEach(() => setWindow(390, 844));
 afterEach(() => jest.clearAllMocks());
 
 const card = (title) => within(screen.getByLabelText(title));
@@ -39,15 +40,12 @@ async function openMia(home) {
 test('Done buzzes and redraws only its own card, and a second tap does not undo it', async () => {
   const { home } = await family();
   const buzz = jest.spyOn(haptics, 'done');
-  const drawn = jest.spyOn(cardFacts, 'useCardFacts');
   await openMia(home);
   drawn.mockClear();
 
-  jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'] });
   await press('Done: Make bed');
   await press('Undo: Make bed');
   await act(() => jest.advanceTimersByTimeAsync(500));
-  jest.useRealTimers();
   expect(card('Make bed').getByText('Reported')).toBeOnTheScreen();
   expect(buzz).toHaveBeenCalledTimes(1);
   expect(new Set(drawn.mock.calls.map(([{ title }]) => title))).toEqual(new Set(['Make bed']));
@@ -75,7 +73,7 @@ test('a decline comes without confetti, an approval with it, and both count as s
   await waitFor(() => expect(confetti()).not.toBeNull());
   expect(cheer).toHaveBeenCalledTimes(1);
 
-  await card('13 points').findByText('13');
+  await within(await screen.findByLabelText('13 points')).findByText('13');
   await press('Switch profile');
   await waitFor(() =>
     expect(home.books.list({ from: 'moments' })).toMatchObject([{ note: 'So neat', seen: true }]),
@@ -88,14 +86,17 @@ test('picture view reads titles and praise aloud, and applies for a reward', asy
   await openMia(home);
   expect(card('Make bed').getByRole('img', { name: '3 points' })).toBeOnTheScreen();
   await press('Read aloud: Make bed');
-  expect(speak).toHaveBeenLastCalledWith('Make bed', expect.objectContaining({ language: 'en' }));
+  expect(speak).toHaveBeenLastCalledWith(
+    'Make bed',
+    expect.objectContaining({ language: 'en', useApplicationAudioSession: false }),
+  );
 
   await act(() =>
     home.send('sendPraise', { id: randomUUID(), fields: { childId: mia, note: 'You shared', points: 4 } }),
   );
   expect(speak).toHaveBeenLastCalledWith(expect.stringContaining('You shared'), expect.anything());
 
-  await card('4 points').findByText('4');
+  await within(await screen.findByLabelText('4 points')).findByText('4');
   await press('Rewards', 'tab');
   await press('Apply: Ice cream');
   expect(await heading('0 points available')).toBeOnTheScreen();
@@ -146,7 +147,7 @@ test('the Parent tile counts a lock down', async () => {
 });
 
 test('a tablet shows the board, where Done needs no profile opened', async () => {
-  setWidth(1180);
+  setWindow(1180, 820);
   await renderApp((await family()).home);
   await press('Done: Read');
   expect(await screen.findByRole('button', { name: 'Parent, 1 waiting' })).toBeOnTheScreen();

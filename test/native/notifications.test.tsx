@@ -75,6 +75,16 @@ test('a refused permission leaves the toggle on, links to settings and is checke
   await waitFor(() => expect(screen.queryByText(DENIED)).toBeNull());
 });
 
+test('a phone that was never asked offers the prompt for a reminder set on another', async () => {
+  const home = memoryBackend();
+  await setPrefs(home, { dailyReminder: '07:00' });
+  await renderApp(home);
+  await openParent('/parent/notifications');
+  expect(screen.queryByText(DENIED)).toBeNull();
+  await press(/^Allow/);
+  expect(centre.permission).toBe('granted');
+});
+
 test('a toggle answers before the server does, and steps back when it cannot be reached', async () => {
   const home = memoryBackend();
   let fail;

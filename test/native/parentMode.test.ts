@@ -1,4 +1,3 @@
-import './support/renderApp';
 import { keychain } from './support/keychain';
 import { memoryBackend } from './support/memoryBackend';
 import { expoPlatform } from '@/services/expoPlatform';

@@ -25,7 +25,7 @@ test('an empty plan leads through a first child and starters to a list of tasks'
   const home = memoryBackend();
   await open(home, '/parent/plan');
   expect(await screen.findByText('Add your first child')).toBeOnTheScreen();
-  await press('Add child');
+  await press('Add a child');
   await type('Name', 'はると');
   await press('Picture view', 'switch');
   await press('Save child');

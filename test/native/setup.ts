@@ -1,7 +1,13 @@
-import { configure } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import hermesLacks from './support/hermesLacks.json';
 
-// A screen's code is compiled when it is first shown, which a `findBy…` has to wait out.
-configure({ asyncUtilTimeout: 20_000 });
+// Libraries have to do without these too.
+for (const [path, names] of Object.entries(hermesLacks)) {
+  const owner = path.split('.').reduce((object, key) => object[key], globalThis);
+  names.forEach((name) => delete owner[name]);
+}
+
+beforeEach(() => AsyncStorage.clear());
 
 // Native code that jest-expo does not stand in for. A test may mock any of these again, its own way.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
@@ -56,6 +62,15 @@ jest.mock('@gorhom/bottom-sheet', () => {
     }
   }
   return { __esModule: true, ...mock, BottomSheetModal, BottomSheetModalProvider: PortalProvider };
+});
+
+jest.mock('expo-crypto', () => {
+  const { createHash, randomUUID } = jest.requireActual('node:crypto');
+  return {
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest('hex'),
+    randomUUID,
+  };
 });
 
 jest.mock('expo-network', () => ({

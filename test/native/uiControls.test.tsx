@@ -1,5 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { Button } from '@/components/shared/ui/Button';
 import { ChipGroup } from '@/components/shared/ui/ChipGroup';
@@ -13,9 +13,8 @@ import { Skeleton } from '@/components/shared/ui/Skeleton';
 import { TextField } from '@/components/shared/ui/TextField';
 import { TimeField } from '@/components/shared/ui/TimeField';
 import { ToggleRow } from '@/components/shared/ui/ToggleRow';
-import { UiRoot } from '@/components/shared/ui/UiRoot';
 import { WeekdayPicker } from '@/components/shared/ui/WeekdayPicker';
-import '@/i18n/i18n';
+import { show } from './support/renderKit';
 
 const CHILDREN = [
   { value: 'mia', label: 'Mia' },
@@ -23,11 +22,6 @@ const CHILDREN = [
 ];
 const onChange = jest.fn();
 const press = (role, name) => fireEvent.press(screen.getByRole(role, { name }));
-
-async function show(element) {
-  render(element, { wrapper: UiRoot });
-  await act(async () => {});
-}
 
 /** Answers the system's picker, and returns the date on which it opened. */
 function pick(date) {
@@ -87,6 +81,12 @@ test('a day goes to the system picker and back unshifted', async () => {
   press('button', 'Starts');
   expect(pick(new Date(2027, 11, 31, 23, 59))).toEqual(new Date(2027, 2, 28, 12));
   expect(onChange.mock.calls).toEqual([['2027-12-31']]);
+});
+
+test('a day that is no longer allowed opens the picker on the nearest that is', async () => {
+  await show(<DateField label="Ends" value="2027-01-02" min="2027-01-07" onChange={onChange} />);
+  press('button', 'Ends');
+  expect(pick(new Date(2027, 0, 7))).toEqual(new Date(2027, 0, 7, 12));
 });
 
 test('a time can be picked and cleared', async () => {

@@ -1,22 +1,17 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { Confetti } from '@/components/shared/ui/Confetti';
 import { Covered } from '@/components/shared/ui/covered';
 import { Page } from '@/components/shared/ui/Page';
 import { Sheet } from '@/components/shared/ui/Sheet';
 import { Text } from '@/components/shared/ui/Text';
 import { TextField } from '@/components/shared/ui/TextField';
-import { UiRoot } from '@/components/shared/ui/UiRoot';
 import { AccentProvider } from '@/hooks/useTheme';
-import '@/i18n/i18n';
 import { showToast } from '@/stores/toasts';
-import { themeFor } from '@/theme';
-
-async function show(element) {
-  render(element, { wrapper: UiRoot });
-  await act(async () => {});
-}
+import { space, themeFor } from '@/theme';
+import { show } from './support/renderKit';
 
 jest.useFakeTimers();
 
@@ -58,6 +53,24 @@ test('a new toast replaces the last and gets its full time', async () => {
   expect(screen.getByText('Second')).toBeOnTheScreen();
   act(() => jest.advanceTimersByTime(1000));
   expect(screen.queryByText('Second')).toBeNull();
+});
+
+test('a page keeps clear of the notch and the home bar, and its footer rides on the keyboard', async () => {
+  await show(
+    <SafeAreaInsetsContext value={{ top: 47, bottom: 34, left: 0, right: 0 }}>
+      <Page footer={<Text>Save</Text>} />
+    </SafeAreaInsetsContext>,
+  );
+  const page = screen.root.find(({ type, props }) => type === 'View' && props.role === 'main');
+  const layout = { x: 0, y: 0, width: 390, height: 844 };
+  await act(() => page.props.onLayout({ nativeEvent: { layout }, persist() {} }));
+  const footer = page.findAll(({ type, props }) => type === 'View' && props.onLayout).at(-1);
+  expect(page).toHaveStyle({ paddingTop: 47, paddingBottom: 0 });
+  expect(footer).toHaveStyle({ paddingBottom: 34 + space.md });
+
+  const shows = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+  await act(async () => DeviceEventEmitter.emit(shows, { endCoordinates: { screenY: 508, height: 336 } }));
+  expect(page).toHaveStyle({ paddingBottom: 336 - 34 });
 });
 
 test('confetti falls while its owner is on screen', async () => {

@@ -6,8 +6,7 @@ import { Page, PageNotice } from '@/components/shared/ui/Page';
 import { Sheet } from '@/components/shared/ui/Sheet';
 import { TabBar } from '@/components/shared/ui/TabBar';
 import { Text } from '@/components/shared/ui/Text';
-import { UiRoot } from '@/components/shared/ui/UiRoot';
-import '@/i18n/i18n';
+import { KitFrame } from './support/renderKit';
 
 async function showTabs(home) {
   const tabs = [
@@ -16,14 +15,14 @@ async function showTabs(home) {
   ];
   renderRouter({
     _layout: () => (
-      <UiRoot>
+      <KitFrame>
         <PageNotice value={<Text>Offline</Text>}>
           <Tabs
             screenOptions={{ headerShown: false }}
             tabBar={(props) => <TabBar {...props} tabs={tabs} />}
           />
         </PageNotice>
-      </UiRoot>
+      </KitFrame>
     ),
     index: () => <Page>{home}</Page>,
     approvals: () => <Page />,

@@ -10,9 +10,11 @@ import { IconButton } from '@/components/shared/ui/IconButton';
 import { Page } from '@/components/shared/ui/Page';
 import { Picture } from '@/components/shared/ui/Picture';
 import { Text } from '@/components/shared/ui/Text';
+import { useInFront } from '@/components/shared/ui/useInFront';
 import { usePageTitle } from '@/components/shared/ui/usePageTitle';
 import { usePinEntry } from '@/hooks/pin/usePinEntry';
 import { usePinLock } from '@/hooks/pin/usePinLock';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useClient, useClientState } from '@/hooks/useClient';
 import { useFailureText } from '@/hooks/useFailure';
 import { space } from '@/theme';
@@ -42,6 +44,8 @@ export function PinScreen() {
   }
 
   const { filled, checking, failure, type, erase } = usePinEntry(toPicker);
+  // The router would go back among the screens under the pad, and the pad would stay.
+  useBackButton(useInFront(), toPicker);
 
   return (
     <Page width="narrow">

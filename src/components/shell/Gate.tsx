@@ -1,6 +1,7 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 
+import { SheetHost } from '@/components/shared/ui/SheetHost';
 import { useClientState } from '@/hooks/useClient';
 import { useJourney } from '@/stores/journey';
 import { selectPhase } from '@/stores/selectors';
@@ -15,7 +16,8 @@ type Settled = keyof typeof HOMES;
 export function Gate({ opensWhen, children }: { opensWhen: Settled[]; children: ReactNode }) {
   const phase = useClientState(selectPhase);
   if (phase === 'starting' || phase === 'loading') return <LoadingScreen />;
-  return opensWhen.includes(phase) ? children : <SendOn phase={phase} />;
+  // Sheets are drawn inside the gate, or one would outlive the family that it shows.
+  return opensWhen.includes(phase) ? <SheetHost>{children}</SheetHost> : <SendOn phase={phase} />;
 }
 
 function SendOn({ phase }: { phase: Settled }) {

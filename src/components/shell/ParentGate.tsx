@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useClient, useClientState } from '@/hooks/useClient';
 
@@ -19,7 +19,7 @@ export function ParentGate({ children }: { children: ReactNode }) {
   const lapsed = status === 'lapsed';
   return (
     <>
-      <View style={lapsed ? styles.hidden : styles.fill}>
+      <View aria-hidden={lapsed} collapsable={false} style={lapsed ? styles.hidden : styles.fill}>
         <Covered value={lapsed}>{children}</Covered>
       </View>
       {lapsed ? <PinScreen /> : null}
@@ -27,4 +27,11 @@ export function ParentGate({ children }: { children: ReactNode }) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, hidden: { display: 'none' } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hidden: Platform.select<ViewStyle>({
+    web: { display: 'none' },
+    // With no display, iOS destroys the native stack, and lists on both phones measure their rows as nothing.
+    default: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
+  }),
+});

@@ -21,7 +21,12 @@ export const resetCentre = (changes = {}) =>
     ...changes,
   });
 
-const permission = () => ({ status: centre.permission, granted: centre.permission === 'granted' });
+/** On Android the library answers "denied" whenever notifications are off, also before the prompt. */
+const permission = () => ({
+  status: Platform.OS === 'android' && centre.permission !== 'granted' ? 'denied' : centre.permission,
+  granted: centre.permission === 'granted',
+  canAskAgain: centre.permission !== 'denied',
+});
 
 /** Stands in for the library, some of whose Android modules jest-expo lacks. */
 export const expoNotifications = {

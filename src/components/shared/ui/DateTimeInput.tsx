@@ -31,6 +31,9 @@ export type DateTimeInputProps = {
 const noonOf = (day: string) => dayjs(`${day}T12:00`).toDate();
 const clockAt = (time: string) => dayjs(`2023-01-15T${time}`).toDate();
 
+const within = (value: string, min?: string, max?: string) =>
+  min && value < min ? min : max && value > max ? max : value;
+
 export function DateTimeInput({ mode, label, value, onChange, min, max, children }: DateTimeInputProps) {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
@@ -47,7 +50,8 @@ export function DateTimeInput({ mode, label, value, onChange, min, max, children
   }
 
   function open() {
-    const first = value || min || max;
+    // iOS shows the nearest allowed day without saying so, and Choose would then give back the old one.
+    const first = value ? within(value, min, max) : min || max;
     const start = first ? read(first) : new Date();
     if (Platform.OS !== 'android') return setDraft(start);
     const is24Hour = getCalendars()[0].uses24hourClock ?? undefined;
@@ -72,6 +76,7 @@ export function DateTimeInput({ mode, label, value, onChange, min, max, children
       {draft ? (
         <Sheet
           open
+          holdsStill
           title={label}
           onClose={() => setDraft(null)}
           footer={<Button size="large" label={t('common.choose')} onPress={() => choose(draft)} />}

@@ -12,19 +12,21 @@ type Props = {
   onClose: () => void;
   title: string;
   detail?: string;
+  /** For content that is itself dragged, such as a wheel: then only the handle moves the sheet. */
+  holdsStill?: boolean;
   footer?: ReactNode;
   children?: ReactNode;
 };
 
 /**
- * On phones the content is drawn at UiRoot: it keeps the theme, but sees no other context provided below
- * UiRoot (a FormProvider, the route) unless that provider is inside the sheet.
+ * On phones the content is drawn by SheetHost: it keeps the theme, but sees no other context provided below
+ * that (a FormProvider, the route) unless the provider is inside the sheet.
  */
 export function Sheet({ open, ...rest }: Props) {
   return open ? <OpenSheet {...rest} /> : null;
 }
 
-function OpenSheet({ onClose, title, detail, footer, children }: Omit<Props, 'open'>) {
+function OpenSheet({ onClose, title, detail, holdsStill, footer, children }: Omit<Props, 'open'>) {
   const { t } = useTranslation();
   // A sheet floats above every screen, so it steps aside with its own, keeping what was typed.
   const shown = useInFront();
@@ -42,6 +44,7 @@ function OpenSheet({ onClose, title, detail, footer, children }: Omit<Props, 'op
       shown={shown}
       title={title}
       onClose={onClose}
+      holdsStill={holdsStill}
       header={header}
       footer={footer ? <View style={styles.footer}>{footer}</View> : null}
     >

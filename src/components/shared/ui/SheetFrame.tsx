@@ -5,9 +5,10 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { BackHandler, Keyboard, View, useWindowDimensions } from 'react-native';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '@/hooks/useBackButton';
 import { makeStyles, ThemeContext, useTheme } from '@/hooks/useTheme';
 import { maxWidth, radius, space, target } from '@/theme';
 import { Covered } from './covered';
@@ -17,19 +18,20 @@ export type SheetFrameProps = {
   shown: boolean;
   title: string;
   onClose: () => void;
+  holdsStill?: boolean;
   header: ReactNode;
   footer: ReactNode;
   children: ReactNode;
 };
 
-export function SheetFrame({ shown, title, onClose, header, footer, children }: SheetFrameProps) {
+export function SheetFrame({ shown, title, onClose, holdsStill, header, footer, children }: SheetFrameProps) {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const sheet = useRef<BottomSheetModal>(null);
   const topmost = useSheetLayer(shown);
   const [swipes, setSwipes] = useState(0);
-  const close = useEffectEvent(onClose);
+  useBackButton(topmost, onClose);
 
   // Runs again after a swipe, which brings the sheet back if its owner chose to keep it open.
   useEffect(() => {
@@ -43,12 +45,6 @@ export function SheetFrame({ shown, title, onClose, header, footer, children }: 
 
   useEffect(() => {
     Keyboard.dismiss();
-    if (!shown) return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
-      return true;
-    });
-    return () => back.remove();
   }, [shown]);
 
   function onDismiss() {
@@ -66,6 +62,7 @@ export function SheetFrame({ shown, title, onClose, header, footer, children }: 
       topInset={insets.top + target.regular}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
+      enableContentPanningGesture={!holdsStill}
       accessible={false}
       accessibilityLabel={null}
       backdropComponent={shown ? Backdrop : undefined}

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import { makeStyles } from '@/hooks/useTheme';
 import { maxWidth, radius, space, target } from '@/theme';
 import { Icon, type IconName } from './Icon';
@@ -16,6 +16,9 @@ type Props = BottomTabBarProps & {
   tabs: readonly (TabLook & { name: string })[];
 };
 
+/** VoiceOver knows neither "tablist" nor "tab", only this trait, which a `role` would override. */
+const TAB_LIST: ViewProps = Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
 export function TabBar({ tabs, state, navigation, insets }: Props) {
   const styles = useStyles();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
@@ -27,7 +30,7 @@ export function TabBar({ tabs, state, navigation, insets }: Props) {
       style={[styles.dock, { paddingBottom: Math.max(insets.bottom, space.sm) }]}
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
     >
-      <View role="tablist" style={styles.bar}>
+      <View {...TAB_LIST} collapsable={false} style={styles.bar}>
         {tabs.map(({ name, ...look }) => (
           <Tab
             key={name}

@@ -1,22 +1,26 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useTheme } from '@/hooks/useTheme';
 import { FONT_FILES } from '@/typography';
 import { ConfettiHost } from './Confetti';
-import { useLayers, useSheetOpen } from './layers';
+import { useLayers } from './layers';
 import { ToastHost } from './ToastHost';
 
 /** Goes once around the navigator, inside ThemeProvider and the safe-area provider. */
 export function UiRoot({ children }: { children: ReactNode }) {
   const { colors, scheme } = useTheme();
   const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...Ionicons.font });
-  const sheetOpen = useSheetOpen();
+  const ready = fontsLoaded || fontError !== null;
+
+  useEffect(() => {
+    if (ready) hideSplashScreen();
+  }, [ready]);
 
   useEffect(() => {
     void setBackgroundColorAsync(colors.page);
@@ -31,19 +35,13 @@ export function UiRoot({ children }: { children: ReactNode }) {
   }, []);
 
   // A phone never redraws text whose font arrives later.
-  if (!fontsLoaded && !fontError) return null;
+  if (!ready) return null;
   return (
-    <GestureHandlerRootView style={styles.fill}>
+    <GestureHandlerRootView>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <BottomSheetModalProvider>
-        <View aria-hidden={sheetOpen} collapsable={false} style={styles.fill}>
-          {children}
-        </View>
-      </BottomSheetModalProvider>
+      {children}
       <ConfettiHost />
       <ToastHost />
     </GestureHandlerRootView>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,2 @@
+// A browser's sheet stays in the tree of its screen.
+export { Fragment as SheetHost } from 'react';
