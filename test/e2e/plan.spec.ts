@@ -163,3 +163,47 @@ test('Plan: a child is added with reworded starters, and a deleted one leaves sh
   await expect(button(page, 'Mia, 1 to go')).toBeVisible();
   await expect(button(page, "D'Arcy, 5 to go")).toBeVisible();
 });
+
+test('Plan: a new icon follows the title until a parent picks one', async ({ page }) => {
+  const home = await createHousehold();
+  await home.addChild('Mia');
+  await openPlan(page, home);
+
+  async function expectIconAfter(title, icon) {
+    await field(page, 'Title').fill(title);
+    await expect(button(page, /^Icon: /)).toHaveAccessibleName(`Icon: ${icon}`);
+  }
+
+  await button(page, 'New task').click();
+  await expectIconAfter('Feed the cat', 'Cat');
+  await expectIconAfter('Be kind', 'Sparkles');
+  await expectIconAfter('Brush your teeth', 'Toothbrush');
+  await button(page, 'Save task').click();
+  await openRow(page, 'Brush your teeth');
+  await expectIconAfter('Walk the dog', 'Toothbrush');
+  await button(page, 'Save task').click();
+
+  await choose(page, 'Rewards');
+  await button(page, 'New reward').click();
+  await expectIconAfter('Pizza night', 'Pizza');
+  await button(page, /^Icon: /).click();
+  await choose(page, 'Balloon');
+  await expectIconAfter('Film night', 'Balloon');
+});
+
+test('Plan: a long archive waits for a connection, then loads page by page', async ({ page }) => {
+  const home = await createHousehold();
+  const mia = await home.addChild('Mia');
+  const titles = Array.from({ length: 32 }, (_, number) => `Old task ${number}`);
+  for (const title of titles) {
+    await home.send('archiveTask', { id: await home.addTask(title, [mia]), revision: 1, archived: true });
+  }
+  await page.setViewportSize({ width: 390, height: 6000 });
+  await openPlan(page, home);
+
+  await page.context().setOffline(true);
+  await choose(page, 'Archived');
+  await expect(heading(page, 'The archive is kept online')).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(card(page, /^Old task/)).toHaveCount(titles.length);
+});

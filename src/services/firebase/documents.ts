@@ -61,6 +61,21 @@ const WITH_METADATA = { includeMetadataChanges: true };
 export function firestoreDocuments(
   firestore: () => Firestore,
 ): Pick<Backend, 'update' | 'watchDocument' | 'watchList' | 'readList' | 'reconnect'> {
+  let lastRestart = Promise.resolve();
+
+  /** Restarting the connection fails every read under way, which must not pass for being offline again. */
+  const readList: Backend['readList'] = async (source, after) => {
+    const restart = lastRestart;
+    await restart;
+    try {
+      return documentsOf(await getDocsFromServer(toQuery(firestore(), source, after)));
+    } catch (error) {
+      reportIfFault(error as FirestoreError);
+      if (restart === lastRestart) throw error;
+      return readList(source, after);
+    }
+  };
+
   return {
     async update(path, fields) {
       try {
@@ -89,15 +104,12 @@ export function firestoreDocuments(
     watchList: <Doc>(source: Source, observer: Observer<Doc[]>) =>
       onSnapshot(toQuery(firestore(), source), WITH_METADATA, confirmed(observer, documentsOf<Doc>)),
 
-    async readList(source, after) {
-      const reading = getDocsFromServer(toQuery(firestore(), source, after));
-      reading.catch(reportIfFault);
-      return documentsOf(await reading);
-    },
+    readList,
 
-    async reconnect() {
-      await disableNetwork(firestore());
-      await enableNetwork(firestore());
+    reconnect() {
+      const restart = disableNetwork(firestore()).then(() => enableNetwork(firestore()));
+      lastRestart = restart.catch(() => {});
+      return restart;
     },
   };
 }
