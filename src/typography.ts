@@ -42,6 +42,6 @@ export type TextVariant = keyof typeof typography;
 
 export const longestWord = (text: string) => Math.max(...text.split(' ').map((word) => word.length));
 
-/** Roughly the least room in which a row's title breaks no word. */
+/** Roughly the least room in which a row's title breaks no word and keeps to three lines. */
 export const roomForTitle = (title: string) =>
-  Math.max(84, longestWord(title) * 9) * PixelRatio.getFontScale();
+  Math.max(84, longestWord(title) * 9, title.length * 3.2) * PixelRatio.getFontScale();

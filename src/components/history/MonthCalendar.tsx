@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { Banner } from '@/components/shared/ui/Banner';
 import { Button } from '@/components/shared/ui/Button';
@@ -26,12 +26,16 @@ interface Props {
   onChoose: (day: Day) => void;
 }
 
+/** On a narrower phone, seven days that fit a thumb need the whole width. */
+const ROOM_FOR_MARGINS = 350;
+
 export function MonthCalendar({ month, summaries, onTurn, chosen, onChoose }: Props) {
   const { t } = useTranslation();
   const today = useToday();
   const tasks = useTasks();
   const offline = useClientState((state) => state.offline);
   const format = useFormat();
+  const cramped = useWindowDimensions().width < ROOM_FOR_MARGINS;
   const year = month.slice(0, 4);
   return (
     <View style={styles.stack}>
@@ -53,7 +57,11 @@ export function MonthCalendar({ month, summaries, onTurn, chosen, onChoose }: Pr
           </Row>
         }
       />
-      <Card label={format.month(month)} aria-busy={!summaries && !offline} style={styles.card}>
+      <Card
+        label={format.month(month)}
+        aria-busy={!summaries && !offline}
+        style={[styles.card, cramped && styles.edgeToEdge]}
+      >
         <MonthGrid
           month={month}
           busy={busyDays(month, summaries ?? [], tasks, today)}
@@ -79,4 +87,5 @@ export function MonthCalendar({ month, summaries, onTurn, chosen, onChoose }: Pr
 const styles = StyleSheet.create({
   stack: { gap: space.sm },
   card: { gap: space.xs, padding: space.xs },
+  edgeToEdge: { marginHorizontal: -space.md, paddingHorizontal: 4, borderRadius: 0 },
 });

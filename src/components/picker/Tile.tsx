@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
   flat: { flexDirection: 'row', alignItems: 'center', paddingRight: space.lg },
   flatWords: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: 4 },
   name: { maxWidth: '100%' },
-  longName: { fontSize: 17 },
+  longName: { fontSize: 16, lineHeight: 21 },
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -12,10 +13,18 @@ const PinScreen = later('PinScreen');
 export function ParentGate({ children }: { children: ReactNode }) {
   const { parentMode } = useClient();
   const status = useClientState((state) => state.parentMode);
+  const locked = status === 'locked';
+  const navigation = useNavigation();
 
   useEffect(() => parentMode.lock, [parentMode]);
 
-  if (status === 'locked') return <PinScreen />;
+  // The router has not seen the stack that mounts on unlocking. Until it has, the next screen would take
+  // this one's place in a browser's history, and Back would leave parent mode.
+  useEffect(() => {
+    if (!locked && Platform.OS === 'web') navigation.setParams(undefined);
+  }, [locked, navigation]);
+
+  if (locked) return <PinScreen />;
   const lapsed = status === 'lapsed';
   return (
     <>

@@ -4,7 +4,7 @@ import { Text } from '@/components/shared/ui/Text';
 import { isToDo, type DayCard } from '@domain/dayCards';
 
 /** Goes inside a line of text. While a button stands where the status would, the status leads the line. */
-export function CardWords({ card, run }: { card: DayCard; run: string | null }) {
+export function CardWords({ card, run }: { card: DayCard; run?: string | null }) {
   const { t } = useTranslation();
   if (!isToDo(card)) return run;
   return (

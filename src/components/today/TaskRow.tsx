@@ -27,7 +27,7 @@ export const TaskRow = memo(function TaskRow({ card }: { card: DayCard }) {
   const { forward, undo, guardStyle, showsSteps } = useCardActions(card);
   const { run, terms, advice } = useCardFacts(card);
   const { title, icon, points, status } = card;
-  const lead = points > 0 && (run || isToDo(card) ? `${points} · ` : points);
+  const lead = points > 0 && (isToDo(card) ? `${points} · ` : points);
 
   return (
     <Card label={title} style={[styles.card, guardStyle]}>
@@ -42,9 +42,16 @@ export const TaskRow = memo(function TaskRow({ card }: { card: DayCard }) {
                 {card.graduated ? <Picture id="graduationCap" size={17} /> : null}
                 <Text variant="detail" style={styles.facts}>
                   {lead}
-                  <CardWords card={card} run={run} />
+                  <CardWords card={card} />
+                  {run && (lead || isToDo(card)) ? ' ·' : null}
                 </Text>
               </View>
+              {/* A text of its own, so that it wraps as a whole. */}
+              {run ? (
+                <Text variant="detail" style={styles.facts}>
+                  {run}
+                </Text>
+              ) : null}
               {undo ? (
                 <Tappable aria-label={undo.spokenLabel} onPress={undo.onPress} style={styles.undo}>
                   <Text variant="detail" style={styles.link}>
@@ -89,7 +96,7 @@ const styles = StyleSheet.create({
   // Takes all the spare room beside the button, which so grows only on a line of its own.
   main: { flexDirection: 'row', flexGrow: 1000, flexShrink: 1, alignItems: 'center', gap: space.sm },
   words: { flex: 1, justifyContent: 'center', gap: 2, minHeight: target.large },
-  lines: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: space.xs },
+  lines: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: 4 },
   line: { flexDirection: 'row', flexShrink: 1, alignItems: 'flex-start', gap: 4 },
   facts: { flexShrink: 1 },
   // A full-sized target that takes only a line's height.

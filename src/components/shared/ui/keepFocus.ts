@@ -1,4 +1,5 @@
-const isShown = (element: Element) => element.getClientRects().length > 0 && !element.closest('[inert]');
+const canHoldFocus = (element: Element) =>
+  element.getClientRects().length > 0 && !element.closest('[inert], :disabled');
 
 const isRegion = (target: EventTarget): target is HTMLElement =>
   target instanceof HTMLElement && target.matches('[role=group], [role=dialog], main');
@@ -8,27 +9,40 @@ const isRegion = (target: EventTarget): target is HTMLElement =>
  * around that control, or else to the screen in front. Returns the way to stop.
  */
 export function keepFocus() {
+  let holder: Element = document.body;
   let surroundings: HTMLElement[] = [];
 
-  // Removing or hiding an element takes its size to nothing.
-  const watcher = new ResizeObserver(([change]) => {
-    const holder = document.activeElement;
-    if (!change || isShown(change.target) || (holder !== document.body && holder !== change.target)) return;
-    const heir = [...surroundings, ...document.querySelectorAll('main')].find(isShown);
+  function handOn() {
+    const hasMoved = document.activeElement !== holder && document.activeElement !== document.body;
+    if (hasMoved || canHoldFocus(holder)) return;
+    const heir = [...surroundings, ...document.querySelectorAll('main')].find(canHoldFocus);
     heir?.setAttribute('tabindex', '-1');
     heir?.focus({ preventScroll: true });
-  });
+  }
+
+  const check = () => requestAnimationFrame(handOn);
+  // Removing or hiding an element takes its size to nothing.
+  const sizes = new ResizeObserver(check);
+  const attributes = new MutationObserver(check);
+
+  function stopWatching() {
+    sizes.disconnect();
+    attributes.disconnect();
+  }
 
   function follow(event: FocusEvent) {
+    stopWatching();
+    holder = event.target as Element;
     surroundings = event.composedPath().filter(isRegion);
-    watcher.disconnect();
-    // The focus may have moved inside the watcher's own callback, where watching anew is an error.
-    requestAnimationFrame(() => watcher.observe(event.target as Element));
+    sizes.observe(holder);
+    for (const element of [holder, ...surroundings]) {
+      attributes.observe(element, { attributeFilter: ['disabled', 'inert'] });
+    }
   }
 
   document.addEventListener('focusin', follow);
   return () => {
     document.removeEventListener('focusin', follow);
-    watcher.disconnect();
+    stopWatching();
   };
 }
