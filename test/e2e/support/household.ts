@@ -21,14 +21,13 @@ async function post(url, body, headers = {}) {
 }
 
 /** A zone where it is now around noon, so that no test meets a real midnight. */
-function middayZone() {
+export function middayZone() {
   const behind = new Date().getUTCHours() - 12;
   return `Etc/GMT${behind < 0 ? '' : '+'}${behind}`;
 }
 
-/** Sets up a family through the real functions, from a parent's device that has no screen. */
-export async function createHousehold({ clock, timeZone = middayZone(), name = 'The Parkers' } = {}) {
-  const email = uniqueAddress();
+/** Signs in a parent's device that has no screen, and acts through the real functions. */
+export async function connectParent(email, { clock, timeZone = middayZone() } = {}) {
   const headers = { 'x-forwarded-for': `2001:db8::${randomUUID().slice(0, 4)}` };
   const now = () => clock?.now() ?? Date.now();
   const today = () => wallClock(timeZone, now()).day;
@@ -53,8 +52,19 @@ export async function createHousehold({ clock, timeZone = middayZone(), name = '
   const { token } = await send('verifyCode', { email, attemptId, code, deviceLabel: 'Old phone' }, 'visitor');
   headers.authorization = `Bearer ${(await post(SIGN_IN_URL, { token, returnSecureToken: true })).idToken}`;
 
+  const canRead = async (familyId) => (await fetch(`${FAMILIES_URL}/${familyId}/children`, { headers })).ok;
+  return { email, canRead, ...planning({ send, today, now }) };
+}
+
+/** Sets up a new family from such a device. */
+export async function createHousehold({
+  clock,
+  timeZone = middayZone(),
+  name = 'The Parkers',
+  email = uniqueAddress(),
+} = {}) {
+  const parent = await connectParent(email, { clock, timeZone });
   const id = randomUUID();
-  await send('createFamily', { id, name, pin: PIN, timeZone, weekStart: 1, language: 'en' });
-  const canRead = async () => (await fetch(`${FAMILIES_URL}/${id}/children`, { headers })).ok;
-  return { id, email, canRead, ...planning({ send, today, now }) };
+  await parent.send('createFamily', { id, name, pin: PIN, timeZone, weekStart: 1, language: 'en' });
+  return { ...parent, id, canRead: () => parent.canRead(id) };
 }
