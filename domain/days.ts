@@ -16,10 +16,9 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
+// These three run for every task on every day shown, so they skip dayjs. A bare date parses as UTC.
 export const addDays = (day: Day, count: number): Day =>
-  dayjs.utc(day).add(count, 'day').format('YYYY-MM-DD');
-
-// These two run for every task on every day shown, so they skip dayjs. A bare date parses as UTC.
+  new Date(Date.parse(day) + count * DAY).toISOString().slice(0, 10);
 export const daysBetween = (from: Day, to: Day) => (Date.parse(to) - Date.parse(from)) / DAY;
 /** 0 is Sunday. */
 export const weekdayOf = (day: Day) => new Date(day).getUTCDay();

@@ -1,4 +1,5 @@
 import type { PaletteId } from '@domain/looks';
+import { weakMapMemoize } from 'reselect';
 import tinycolor from 'tinycolor2';
 
 export type Scheme = 'light' | 'dark';
@@ -46,12 +47,17 @@ const SIGNALS = {
 const mix = (from: string, to: string, percent: number) => tinycolor.mix(from, to, percent).toHexString();
 const faded = (color: string, alpha: number) => tinycolor(color).setAlpha(alpha).toRgbString();
 
+// A theme compares the same few colours hundreds of times, and tinycolor would parse them for each.
+const brightnessOf = weakMapMemoize((color: string) => tinycolor(color).getLuminance() + 0.05);
+const contrastOf = (a: string, b: string) =>
+  Math.max(brightnessOf(a), brightnessOf(b)) / Math.min(brightnessOf(a), brightnessOf(b));
+
 /** The nearest shade of `color` that stands out from every ground. */
 function legible(color: string, grounds: string[], scheme: Scheme, contrast = TEXT_CONTRAST) {
   const step = scheme === 'light' ? -1 : 1;
   let shade = color;
   for (let amount = 1; amount <= 100; amount++) {
-    if (grounds.every((ground) => tinycolor.readability(shade, ground) >= contrast)) break;
+    if (grounds.every((ground) => contrastOf(shade, ground) >= contrast)) break;
     shade = tinycolor(color)
       .lighten(step * amount)
       .toHexString();

@@ -6,8 +6,8 @@ import type { CollectionName, Collections, Query } from '@domain/model/collectio
 import { useClient, useClientState } from './useClient';
 import { useLiveList } from './useLiveList';
 
-/** An ordered query, fetched `limit` rows at a time, and again when a new row tops it. */
-export function usePagedList<C extends CollectionName>(query: Query<C>) {
+/** An ordered query: `limit` rows, then `laterLimit` at a time, and all again when a new row tops it. */
+export function usePagedList<C extends CollectionName>(query: Query<C>, laterLimit?: number) {
   const { server } = useClient();
   const canFetch = useClientState((state) => !state.offline && state.identity !== null);
   // The cache lives and dies with the screen, so none of it outlasts a sign-out.
@@ -17,15 +17,18 @@ export function usePagedList<C extends CollectionName>(query: Query<C>) {
     {
       queryKey: [query],
       async queryFn({ pageParam }) {
-        const outcome = await server.read(query, pageParam.after);
+        const outcome = await server.read({ ...query, limit: pageParam.limit }, pageParam.after);
         if (!outcome.ok) throw new Error(outcome.refused.reason);
         return outcome.result;
       },
-      initialPageParam: {} as { after?: Collections[C] },
-      getNextPageParam: (page) => (page.length === query.limit ? { after: page.at(-1) } : undefined),
+      initialPageParam: { limit: query.limit } as { limit?: number; after?: Collections[C] },
+      getNextPageParam: (page, _pages, { limit }) =>
+        page.length === limit ? { limit: laterLimit ?? limit, after: page.at(-1) } : undefined,
       enabled: canFetch,
       networkMode: 'always',
       retry: false,
+      // The listener below tells when the pages are behind.
+      refetchOnMount: false,
       // A finite time would leave a timer holding the rows after the screen has gone.
       gcTime: Infinity,
     },

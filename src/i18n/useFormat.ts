@@ -1,11 +1,12 @@
 import { getCalendars, getLocales } from 'expo-localization';
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 import { createFormats, type Formats } from './formats';
 import { i18n } from './i18n';
 
 const byLanguage = new Map<string, Formats>();
 
-function formatsFor(language: string) {
+function currentFormats() {
+  const { language } = i18n;
   let formats = byLanguage.get(language);
   if (!formats) {
     const region = getLocales()[0].regionCode;
@@ -19,5 +20,10 @@ function formatsFor(language: string) {
   return formats;
 }
 
+function watchLanguage(notify: () => void) {
+  i18n.on('languageChanged', notify);
+  return () => i18n.off('languageChanged', notify);
+}
+
 /** Dates, times, numbers and lists in the chosen language, with the device's region and clock. */
-export const useFormat = () => formatsFor(useTranslation().i18n.language);
+export const useFormat = () => useSyncExternalStore(watchLanguage, currentFormats);

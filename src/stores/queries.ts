@@ -20,7 +20,13 @@ export const queries = {
   reports: () => query('occurrences', { where: [['status', '==', 'reported']], limit: 400 }),
   pendingRequests: () => query('requests', { where: [['status', '==', 'pending']] }),
   requestsFrom: (day: Day) => query('requests', { where: [['date', '>=', day]] }),
-  requestsDecidedSince: (time: Instant) => query('requests', { where: [['decidedAt', '>=', time]] }),
+  requestsDeclinedSince: (time: Instant) =>
+    query('requests', {
+      where: [
+        ['status', '==', 'declined'],
+        ['decidedAt', '>=', time],
+      ],
+    }),
   summariesFrom: (month: Month) => query('summaries', { where: [['month', '>=', month]] }),
   summariesOf: (month: Month) => query('summaries', { where: [['month', '==', month]] }),
 

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,6 +11,7 @@ import { selectLines, type Line } from '@/hooks/approvals/waitingItems';
 import { useClientState } from '@/hooks/useClient';
 import { useTapGuard } from '@/hooks/useTapGuard';
 import { AccentProvider } from '@/hooks/useTheme';
+import { DRAW_DISTANCE } from '@/components/shared/ui/lists';
 import { useWide } from '@/hooks/useWide';
 import { space } from '@/theme';
 
@@ -38,6 +40,7 @@ export function ApprovalsScreen() {
             </View>
           )}
           numColumns={columns}
+          drawDistance={DRAW_DISTANCE}
           overrideItemLayout={(layout, line) => {
             layout.span = line.kind === 'heading' ? columns : 1;
           }}
@@ -62,7 +65,7 @@ export function ApprovalsScreen() {
   );
 }
 
-function ListLine({ line, ...decisions }: Decisions & { line: Line }) {
+const ListLine = memo(function ListLine({ line, ...decisions }: Decisions & { line: Line }) {
   if (line.kind === 'task') return <ReportCard item={line} {...decisions} />;
   if (line.kind === 'reward') return <RequestCard item={line} {...decisions} />;
   return (
@@ -70,7 +73,7 @@ function ListLine({ line, ...decisions }: Decisions & { line: Line }) {
       <SectionTitle title={line.child.name} picture={line.child.icon} />
     </AccentProvider>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: GUTTER },

@@ -5,6 +5,7 @@ import { NoChildren } from '@/components/family/NoChildren';
 import { GraduationHint } from '@/components/habits/GraduationHint';
 import { PointsSheet } from '@/components/praise/PointsSheet';
 import { PraiseSheet } from '@/components/praise/PraiseSheet';
+import { BelowFold } from '@/components/shared/ui/BelowFold';
 import { Button } from '@/components/shared/ui/Button';
 import { Columns } from '@/components/shared/ui/Columns';
 import { HeaderCard } from '@/components/shared/ui/HeaderCard';
@@ -12,6 +13,7 @@ import { Page } from '@/components/shared/ui/Page';
 import { SectionTitle } from '@/components/shared/ui/SectionTitle';
 import { usePointsForm } from '@/hooks/praise/usePointsForm';
 import { usePraiseForm } from '@/hooks/praise/usePraiseForm';
+import { useScreenfuls } from '@/hooks/today/useScreenfuls';
 import { useChildren } from '@/hooks/useFamily';
 
 import { ChildWeek } from './ChildWeek';
@@ -21,9 +23,12 @@ import { QuickActions } from './QuickActions';
 import { WaitingCard } from './WaitingCard';
 import { WorthSaying } from './WorthSaying';
 
+const CHILDREN_IN_VIEW = 5;
+
 export function DashboardScreen() {
   const { t } = useTranslation();
   const children = useChildren();
+  const drawn = useScreenfuls(children, CHILDREN_IN_VIEW);
   const praise = usePraiseForm();
   const points = usePointsForm();
   return (
@@ -50,7 +55,7 @@ export function DashboardScreen() {
               <PauseNotes />
               <FirstSteps />
               <SectionTitle title={t('dashboard.children')} />
-              {children.map((child) => (
+              {drawn.map((child) => (
                 <ChildWeek key={child.id} child={child} />
               ))}
               <GraduationHint />
@@ -59,7 +64,9 @@ export function DashboardScreen() {
           right={
             <>
               <WorthSaying onPraise={praise.open} />
-              <QuickActions onPraise={() => praise.open()} onPoints={points.open} />
+              <BelowFold>
+                <QuickActions onPraise={() => praise.open()} onPoints={points.open} />
+              </BelowFold>
             </>
           }
         />

@@ -1,14 +1,14 @@
-import { View } from 'react-native';
+import { View, type DimensionValue } from 'react-native';
 
 import { Icon } from '@/components/shared/ui/Icon';
 import { makeStyles } from '@/hooks/useTheme';
 import type { HabitDay } from '@domain/habitDays';
 
-/** A square as wide as its parent. Each outcome has a shape of its own, so colour is never needed. */
-export function DayMark({ outcome }: Pick<HabitDay, 'outcome'>) {
+/** A day's square. Each outcome has a shape of its own, so colour is never needed. */
+export function DayMark({ outcome, width }: Pick<HabitDay, 'outcome'> & { width: DimensionValue }) {
   const styles = useStyles();
   return (
-    <View style={[styles.mark, outcome !== 'free' && styles[outcome]]}>
+    <View style={[styles.mark, { width }, outcome !== 'free' && styles[outcome]]}>
       {outcome === 'missed' ? <Icon name="close" size={12} color="muted" /> : null}
       {outcome === 'free' ? <View style={styles.dot} /> : null}
     </View>
@@ -16,7 +16,7 @@ export function DayMark({ outcome }: Pick<HabitDay, 'outcome'>) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  mark: { width: '100%', aspectRatio: 1, alignItems: 'center', justifyContent: 'center', borderRadius: 6 },
+  mark: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center', borderRadius: 6 },
   done: { backgroundColor: colors.accent },
   missed: { backgroundColor: colors.neutralTint },
   pending: { borderWidth: 2, borderColor: colors.accent },

@@ -9,6 +9,7 @@ import { countOf, type HabitDay } from '@domain/habitDays';
 import { DayMark } from './DayMark';
 
 const DAYS_IN_ROW = 14;
+const DAY_WIDTH = '6%';
 
 /** Two weeks to a row, so that a column is one weekday. Today is the last square. */
 export function HabitGrid({ days }: { days: HabitDay[] }) {
@@ -33,9 +34,7 @@ export function HabitGrid({ days }: { days: HabitDay[] }) {
       {[upper, days.slice(DAYS_IN_ROW)].map((row, index) => (
         <View key={index} style={styles.row}>
           {row.map(({ day, outcome }) => (
-            <View key={day} style={styles.cell}>
-              <DayMark outcome={outcome} />
-            </View>
+            <DayMark key={day} outcome={outcome} width={DAY_WIDTH} />
           ))}
         </View>
       ))}
@@ -45,6 +44,6 @@ export function HabitGrid({ days }: { days: HabitDay[] }) {
 
 const styles = StyleSheet.create({
   grid: { gap: 4 },
-  row: { flexDirection: 'row', gap: 4 },
-  cell: { flex: 1 },
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
+  cell: { width: DAY_WIDTH },
 });

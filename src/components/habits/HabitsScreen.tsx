@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useRowsInFront } from '@/components/family/useRowsInFront';
 import { EditorNotice } from '@/components/plan/EditorNotice';
 import { PlanList } from '@/components/plan/PlanList';
 import { Columns } from '@/components/shared/ui/Columns';
@@ -21,7 +20,6 @@ export function HabitsScreen() {
   const { childId } = useLocalSearchParams<{ childId: string }>();
   const child = useChild(childId);
   const { habits, trend } = useHabits(childId);
-  const rows = useRowsInFront(habits);
   if (!child) return <EditorNotice title={t('habits.screen')} failure={{ reason: 'childGone' }} />;
   return (
     <AccentProvider color={child.color}>
@@ -29,7 +27,7 @@ export function HabitsScreen() {
         list={(padding) => (
           <PlanList
             padding={padding}
-            data={rows}
+            data={habits}
             renderRow={(habit) => <HabitCard habit={habit} child={child} />}
             ListHeaderComponent={
               <Columns

@@ -16,9 +16,7 @@ export function Legend() {
     <View aria-hidden style={styles.legend}>
       {OUTCOMES.map((outcome) => (
         <Row key={outcome} gap="xs">
-          <View style={styles.mark}>
-            <DayMark outcome={outcome} />
-          </View>
+          <DayMark outcome={outcome} width={16} />
           <Text variant="caption">{t(`habits.outcomes.${outcome}`)}</Text>
         </Row>
       ))}
@@ -34,5 +32,4 @@ const styles = StyleSheet.create({
     rowGap: space.xs,
     paddingHorizontal: 4,
   },
-  mark: { width: 16 },
 });

@@ -10,7 +10,8 @@ import type { Occurrence } from '@domain/model/tasks';
 
 import { DayRow } from './DayRow';
 
-const ROWS_IN_VIEW = 12;
+const FILTER_ABOVE = 12;
+const ROWS_IN_VIEW = 9;
 
 type Props = { lines: DayLine[]; stored: Occurrence[] | undefined; onLeave: () => void };
 
@@ -18,7 +19,7 @@ export function DayRows({ lines, stored, onLeave }: Props) {
   const { t } = useTranslation();
   const [openId, setOpenId] = useState<string | null>(null);
   const [chosenId, chooseChild] = useState<string | null>(null);
-  const needsFilter = lines.length > ROWS_IN_VIEW && lines[0]?.childId !== lines.at(-1)?.childId;
+  const needsFilter = lines.length > FILTER_ABOVE && lines[0]?.childId !== lines.at(-1)?.childId;
   const childId = useChild(needsFilter ? chosenId : null)?.id ?? null;
   const shown = useScreenfuls(
     childId ? lines.filter((line) => line.childId === childId) : lines,

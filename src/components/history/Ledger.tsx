@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { ChildChoice } from '@/components/family/ChildChoice';
-import { useRowsInFront } from '@/components/family/useRowsInFront';
 import { SectionTitle } from '@/components/shared/ui/SectionTitle';
 import { useLedger } from '@/hooks/history/useLedger';
 import { useChildren, useFamily } from '@/hooks/useFamily';
@@ -22,12 +21,11 @@ export function Ledger({ above, contentStyle }: { above?: ReactNode; contentStyl
   const hasSiblings = useChildren().length > 1;
   const ledger = useLedger();
   const { entries, reversed, childId } = ledger;
-  const rows = useRowsInFront(entries);
   const [undoing, setUndoing] = useState<Undoing | null>(null);
   return (
     <>
       <FlashList
-        data={rows}
+        data={entries}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
           <LedgerRow

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { DRAW_DISTANCE } from '@/components/shared/ui/lists';
 import { useWide } from '@/hooks/useWide';
 import { space } from '@/theme';
 
@@ -33,6 +34,7 @@ export function PlanList<Item extends { id: string }>({
       {...list}
       key={columns}
       numColumns={columns}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={({ id }) => id}
       getItemType={(item) => (isHeading?.(item) ? 'heading' : 'row')}
       overrideItemLayout={(layout, item) => void (layout.span = isHeading?.(item) ? columns : 1)}

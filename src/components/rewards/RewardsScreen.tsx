@@ -21,12 +21,14 @@ import { GoalCard } from './GoalCard';
 import { Offer } from './Offer';
 import { WaitingRequest } from './WaitingRequest';
 
+const OFFERS_IN_VIEW = 5;
+
 export function RewardsScreen() {
   const { t } = useTranslation();
   const child = useShownChild();
   const { pictureView, pointsBalance, heldPoints } = child;
   const offers = useRewards().filter((reward) => isOfferedTo(reward, child.id));
-  const drawn = useScreenfuls(offers);
+  const drawn = useScreenfuls(offers, OFFERS_IN_VIEW);
   const { waiting, answered } = useRequests(child.id);
   // One guard for all the cards, since applying and cancelling move every one of them.
   const { rest, guardStyle } = useTapGuard();
@@ -58,7 +60,7 @@ export function RewardsScreen() {
         ) : (
           <EmptyState picture="gift" title={t('rewards.emptyTitle')} text={t('rewards.emptyText')} />
         )}
-        {answered.length > 0 ? (
+        {answered.length > 0 && drawn.length === offers.length ? (
           <CardSection title={t('rewards.answers')} picture="envelope" pictureView={pictureView}>
             {answered.map((request) => (
               <Answer key={request.id} request={request} pictureView={pictureView} />

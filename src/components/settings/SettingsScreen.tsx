@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { BelowFold } from '@/components/shared/ui/BelowFold';
 import { Card } from '@/components/shared/ui/Card';
 import { Columns } from '@/components/shared/ui/Columns';
 import { FinchMark } from '@/components/shared/ui/FinchMark';
@@ -63,22 +64,26 @@ export function SettingsScreen() {
               <PlaceRow to="devices" />
             </Card>
             <SectionTitle title={t('settings.sections.account')} />
-            <Card>
-              {founder ? <PlaceRow to="transfer" /> : null}
-              <PlaceRow to="privacy" />
-              <SignOutRow />
-              {founder ? <PlaceRow to="close" danger /> : null}
-            </Card>
+            <BelowFold>
+              <Card>
+                {founder ? <PlaceRow to="transfer" /> : null}
+                <PlaceRow to="privacy" />
+                <SignOutRow />
+                {founder ? <PlaceRow to="close" danger /> : null}
+              </Card>
+            </BelowFold>
           </>
         }
       />
-      <View style={styles.about}>
-        <FinchMark size={44} />
-        <Text variant="label">{t('settings.version', { version: Constants.expoConfig?.version })}</Text>
-        <Text variant="caption" color="muted" center>
-          {t('settings.credit')}
-        </Text>
-      </View>
+      <BelowFold>
+        <View style={styles.about}>
+          <FinchMark size={44} />
+          <Text variant="label">{t('settings.version', { version: Constants.expoConfig?.version })}</Text>
+          <Text variant="caption" color="muted" center>
+            {t('settings.credit')}
+          </Text>
+        </View>
+      </BelowFold>
     </Page>
   );
 }

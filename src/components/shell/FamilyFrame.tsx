@@ -25,16 +25,15 @@ export function FamilyFrame({ children }: { children: ReactNode }) {
   );
   return (
     <PageNotice value={notice}>
-      {children}
-      <OwnDeviceStart />
+      <OwnDeviceStart>{children}</OwnDeviceStart>
       <Notifications />
     </PageNotice>
   );
 }
 
 function Notifications() {
-  const NotificationWatcher = useLaterScreens(({ screens }) => screens?.NotificationWatcher);
-  return NotificationWatcher ? <NotificationWatcher /> : null;
+  const screens = useLaterScreens((later) => later.screens);
+  return screens ? <screens.NotificationWatcher /> : null;
 }
 
 const styles = StyleSheet.create({ notice: { marginTop: space.sm } });

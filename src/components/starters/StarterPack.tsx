@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LeaveGuard } from '@/components/forms/LeaveGuard';
+import { BelowFold } from '@/components/shared/ui/BelowFold';
 import { Button } from '@/components/shared/ui/Button';
 import { Card } from '@/components/shared/ui/Card';
 import { Columns } from '@/components/shared/ui/Columns';
@@ -71,7 +72,7 @@ export function StarterPack({ child, onDone }: { child: Child; onDone: () => voi
           onChange={setBand}
         />
       </Card>
-      <Columns left={section('tasks')} right={section('rewards')} />
+      <Columns left={section('tasks')} right={<BelowFold>{section('rewards')}</BelowFold>} />
       {edited ? (
         <StarterSheet
           starter={edited}

@@ -5,6 +5,7 @@ import { DeleteButton } from '@/components/plan/DeleteButton';
 import { EditorPage } from '@/components/plan/EditorPage';
 import { TitleField } from '@/components/plan/TitleField';
 import { Banner } from '@/components/shared/ui/Banner';
+import { BelowFold } from '@/components/shared/ui/BelowFold';
 import { Card } from '@/components/shared/ui/Card';
 import { Columns } from '@/components/shared/ui/Columns';
 import { LinkRow } from '@/components/shared/ui/LinkRow';
@@ -35,26 +36,28 @@ export function TaskForm({ task }: { task?: Task }) {
   const how = (
     <>
       <WhenCard isNew={!task} />
-      <TaskOptions />
-      {task ? (
-        <Card>
-          {task.archived ? null : (
-            <LinkRow
-              icon="archive-outline"
-              label={t('plan.task.archive')}
-              detail={t('plan.task.archiveDetail')}
-              onPress={() => archiving || archive(task)}
+      <BelowFold>
+        <TaskOptions />
+        {task ? (
+          <Card>
+            {task.archived ? null : (
+              <LinkRow
+                icon="archive-outline"
+                label={t('plan.task.archive')}
+                detail={t('plan.task.archiveDetail')}
+                onPress={() => archiving || archive(task)}
+              />
+            )}
+            <DeleteButton
+              command="deleteTask"
+              id={task.id}
+              name={task.title}
+              label={t('plan.task.delete')}
+              text={t('plan.task.deleteText')}
             />
-          )}
-          <DeleteButton
-            command="deleteTask"
-            id={task.id}
-            name={task.title}
-            label={t('plan.task.delete')}
-            text={t('plan.task.deleteText')}
-          />
-        </Card>
-      ) : null}
+          </Card>
+        ) : null}
+      </BelowFold>
     </>
   );
 

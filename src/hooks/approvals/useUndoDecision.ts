@@ -17,7 +17,7 @@ export function useUndoDecision() {
   const [busy, setBusy] = useState(false);
 
   /** Each item names the revision that its decision left. True if all were undone. */
-  async function undo(items: ItemRef[]): Promise<boolean> {
+  const undo = async (items: ItemRef[]): Promise<boolean> => {
     setBusy(true);
     if (items.length > 1)
       showToast({ tone: 'neutral', text: t('approvals.undoing', { count: items.length }) });
@@ -41,7 +41,7 @@ export function useUndoDecision() {
       action: unsent.length > 0 ? { label: t('common.retry'), onPress: () => void undo(unsent) } : undefined,
     });
     return false;
-  }
+  };
 
   return { undo, busy };
 }

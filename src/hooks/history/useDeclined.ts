@@ -9,9 +9,9 @@ const DAYS_BACK = 14;
 export function useDeclined() {
   const children = useChildren();
   const rewards = useRewards();
-  const decided = useLiveList(queries.requestsDecidedSince(Date.parse(addDays(useToday(), -DAYS_BACK))));
-  return (decided ?? [])
-    .filter(({ status, rewardId }) => status === 'declined' && rewards.some(({ id }) => id === rewardId))
+  const declined = useLiveList(queries.requestsDeclinedSince(Date.parse(addDays(useToday(), -DAYS_BACK))));
+  return (declined ?? [])
+    .filter(({ rewardId }) => rewards.some(({ id }) => id === rewardId))
     .sort((a, b) => (b.decidedAt ?? 0) - (a.decidedAt ?? 0))
     .flatMap((request) => {
       const child = children.find(({ id }) => id === request.childId);

@@ -5,14 +5,17 @@ import { usePagedList } from '@/hooks/usePagedList';
 import { queries } from '@/stores/queries';
 import { reversedIds } from '@domain/corrections';
 
-const PAGE_SIZE = 50;
+/** Most visits to History never scroll, and each row is a billed read. */
+const FIRST_PAGE = 25;
+const LATER_PAGES = 100;
 
 export function useLedger() {
   const children = useChildren();
   const [chosenId, chooseChild] = useState<string | null>(null);
   const childId = useChild(chosenId)?.id ?? null;
   const { rows, ...paging } = usePagedList(
-    childId ? queries.ledgerOf(childId, PAGE_SIZE) : queries.ledger(PAGE_SIZE),
+    childId ? queries.ledgerOf(childId, FIRST_PAGE) : queries.ledger(FIRST_PAGE),
+    LATER_PAGES,
   );
 
   return {

@@ -1,7 +1,14 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { createContext, use, useEffect, useState, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, useWindowDimensions, type ViewStyle } from 'react-native';
+import { Activity, createContext, use, useEffect, useState, type ReactNode, type Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  View,
+  useWindowDimensions,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
 import { maxWidth, space } from '@/theme';
@@ -51,6 +58,8 @@ export function Page({ children, list, scroll = true, scrollRef, width = 'wide',
     paddingTop: space.md,
     paddingBottom: space.xl + (footer ? 0 : bottomEdge),
   };
+  // In a browser the rows of a covered screen measure nothing, and a list would draw ever more of them.
+  const listRests = Platform.OS === 'web' && !inFront;
   const content = [styles.content, centered && styles.centered, padding];
   const body = scroll ? (
     <ScrollView ref={scrollRef} contentContainerStyle={content} keyboardShouldPersistTaps="handled">
@@ -66,10 +75,12 @@ export function Page({ children, list, scroll = true, scrollRef, width = 'wide',
         {...(!inFront && OUT_OF_REACH)}
         role="main"
         behavior="padding"
+        // The keyboard covers the home bar, so the room kept for that may go under it.
+        keyboardVerticalOffset={footer ? -bottomEdge : 0}
         style={[styles.fill, { paddingTop: insets.top }]}
       >
         {inFront && notice ? <View style={{ paddingHorizontal }}>{notice}</View> : null}
-        {list ? list(padding) : body}
+        {list ? <Activity mode={listRests ? 'hidden' : 'visible'}>{list(padding)}</Activity> : body}
         {footer ? (
           <View
             style={[

@@ -1,9 +1,9 @@
 import type { PictureId } from '@domain/pictures';
-import { Image } from 'expo-image';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '@/hooks/useTheme';
 import { PICTURE_FILES } from '../pictureFiles';
+import { BundledImage } from './BundledImage';
 
 type Props = {
   id: PictureId;
@@ -14,18 +14,10 @@ type Props = {
   label?: string;
 };
 
-export const Picture = memo(function Picture({ id, size = 52, frame = 'plain', label = '' }: Props) {
+export const Picture = memo(function Picture({ id, size = 52, frame = 'plain', label }: Props) {
   const styles = useStyles();
   const side = frame === 'plain' ? size : Math.round(size * 0.7);
-  const image = (
-    <Image
-      source={PICTURE_FILES[id]}
-      style={{ width: side, height: side }}
-      accessible={label !== ''}
-      accessibilityLabel={label}
-      draggable={false}
-    />
-  );
+  const image = <BundledImage file={PICTURE_FILES[id]} side={side} label={label} />;
   if (frame === 'plain') return image;
   const borderRadius = size * (frame === 'avatar' ? 0.5 : 0.3);
   return <View style={[styles.frame, { width: size, height: size, borderRadius }]}>{image}</View>;

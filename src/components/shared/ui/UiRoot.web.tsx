@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { FontDisplay, useFonts } from 'expo-font';
+import { Asset } from 'expo-asset';
 import { useEffect, type ReactNode } from 'react';
 import { useTheme } from '@/hooks/useTheme';
 import { FONT_FILES } from '@/typography';
@@ -8,14 +8,18 @@ import { keepFocus } from './keepFocus';
 import { useSheetOpen } from './layers';
 import { ToastHost } from './ToastHost';
 
-const SWAPPED_FONTS = Object.fromEntries(
-  Object.entries(FONT_FILES).map(([name, uri]) => [name, { uri, display: FontDisplay.SWAP }]),
-);
+// Declared in CSS, because expo-font would fetch and poll for each one while the first screen is drawn.
+const fontFaces = (files: Record<string, string | number>, display: 'swap' | 'block') =>
+  Object.entries(files)
+    .map(
+      ([name, file]) =>
+        `@font-face { font-family: ${name}; src: url("${Asset.fromModule(file).uri}"); font-display: ${display}; }`,
+    )
+    .join('');
 
 export function UiRoot({ children }: { children: ReactNode }) {
   const { colors, scheme } = useTheme();
   const sheetOpen = useSheetOpen();
-  useFonts({ ...SWAPPED_FONTS, ...Ionicons.font });
 
   useEffect(() => keepFocus(), []);
 
@@ -27,6 +31,7 @@ export function UiRoot({ children }: { children: ReactNode }) {
 
   return (
     <>
+      <style>{fontFaces(FONT_FILES, 'swap') + fontFaces(Ionicons.font, 'block')}</style>
       {/* The scroll margin keeps a focused control from stopping under the floating tab bar. */}
       <style>{`
         :root, :root body { color-scheme: ${scheme}; background: ${colors.page}; }
