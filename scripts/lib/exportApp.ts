@@ -10,8 +10,11 @@ const BYTECODE = process.platform === 'linux' && process.arch === 'arm64' ? ['--
 const expoExport = (project: string, output: string, args: string[], env = {}) =>
   run('expo', ['export', '--output-dir', output, ...args], { cwd: project, env, stdout: 'ignore' });
 
+export const exportWebBundle = (project: string, output: string) =>
+  expoExport(project, output, ['--platform', 'web'], TREE_SHAKING);
+
 export async function exportWeb(project: string, output: string) {
-  await expoExport(project, output, ['--platform', 'web'], TREE_SHAKING);
+  await exportWebBundle(project, output);
   await addServiceWorker(output);
 }
 
