@@ -27,8 +27,6 @@ export function usePagedList<C extends CollectionName>(query: Query<C>, laterLim
       enabled: canFetch,
       networkMode: 'always',
       retry: false,
-      // The listener below tells when the pages are behind.
-      refetchOnMount: false,
       // A finite time would leave a timer holding the rows after the screen has gone.
       gcTime: Infinity,
     },

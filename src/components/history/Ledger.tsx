@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { ChildChoice } from '@/components/family/ChildChoice';
+import { DRAW_DISTANCE } from '@/components/shared/ui/lists';
 import { SectionTitle } from '@/components/shared/ui/SectionTitle';
 import { useLedger } from '@/hooks/history/useLedger';
 import { useChildren, useFamily } from '@/hooks/useFamily';
@@ -55,6 +56,7 @@ export function Ledger({ above, contentStyle }: { above?: ReactNode; contentStyl
         ListFooterComponent={<LedgerEnd {...ledger} />}
         onEndReached={ledger.loadMore}
         onEndReachedThreshold={2}
+        drawDistance={DRAW_DISTANCE}
         contentContainerStyle={contentStyle}
         // It would keep the old top row in place, and so push a new one out of sight.
         maintainVisibleContentPosition={{ disabled: true }}

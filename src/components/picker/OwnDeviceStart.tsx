@@ -1,5 +1,5 @@
 import { router, usePathname } from 'expo-router';
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useLayoutEffect, useState, type ReactNode } from 'react';
 
 import { useInFront } from '@/components/shared/ui/useInFront';
 import { useClient } from '@/hooks/useClient';
@@ -21,7 +21,8 @@ export function OwnDeviceStart({ children }: { children: ReactNode }) {
   const [target, setTarget] = useState(() => (atPicker ? ownScreenOf(store.getState()) : null));
   if (target && !atPicker) setTarget(null);
 
-  useEffect(() => {
+  // Before the first frame, or an empty one would be painted and Firebase loaded ahead of the day.
+  useLayoutEffect(() => {
     if (target) router.navigate(target);
   }, [target]);
 

@@ -1,18 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { Activity, createContext, use, useEffect, useState, type ReactNode, type Ref } from 'react';
-import {
-  KeyboardAvoidingView,
-  Platform,
-  ScrollView,
-  View,
-  useWindowDimensions,
-  type ViewStyle,
-} from 'react-native';
+import { createContext, use, useEffect, useState, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, View, useWindowDimensions, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
 import { maxWidth, space } from '@/theme';
 import { useLayers } from './layers';
+import { ListRest } from './ListRest';
 import { useInFront } from './useInFront';
 
 /** What every page shows above its content, such as the offline banner. */
@@ -58,8 +52,6 @@ export function Page({ children, list, scroll = true, scrollRef, width = 'wide',
     paddingTop: space.md,
     paddingBottom: space.xl + (footer ? 0 : bottomEdge),
   };
-  // In a browser the rows of a covered screen measure nothing, and a list would draw ever more of them.
-  const listRests = Platform.OS === 'web' && !inFront;
   const content = [styles.content, centered && styles.centered, padding];
   const body = scroll ? (
     <ScrollView ref={scrollRef} contentContainerStyle={content} keyboardShouldPersistTaps="handled">
@@ -80,7 +72,7 @@ export function Page({ children, list, scroll = true, scrollRef, width = 'wide',
         style={[styles.fill, { paddingTop: insets.top }]}
       >
         {inFront && notice ? <View style={{ paddingHorizontal }}>{notice}</View> : null}
-        {list ? <Activity mode={listRests ? 'hidden' : 'visible'}>{list(padding)}</Activity> : body}
+        {list ? <ListRest>{list(padding)}</ListRest> : body}
         {footer ? (
           <View
             style={[
