@@ -42,10 +42,14 @@ export const sourceOf = <C extends CollectionName>(
 /** Everything that needs the server. Each exchange also tells whether we are online, and what time it is. */
 export function createServer({ store, platform, backend, serverNow }: Core) {
   const familyId = () => store.getState().copy.account?.familyId ?? '-';
-  const isKnownOffline = () => store.getState().offline && selectPhase(store.getState()) === 'ready';
 
   let exchanges = 0;
   let lastAnswered = 0;
+  let lastUnanswered = 0;
+
+  // The system's word alone refuses nothing: it can be wrong, and when it is right a call fails at once.
+  const isKnownOffline = () =>
+    store.getState().offline && lastUnanswered > lastAnswered && selectPhase(store.getState()) === 'ready';
 
   async function reach<Result>(work: (server: Backend) => Promise<Outcome<Result>>, patience = PATIENCE) {
     const exchange = ++exchanges;
@@ -55,7 +59,8 @@ export function createServer({ store, platform, backend, serverNow }: Core) {
     );
     const outcome = await Promise.race([backend().then(work), silence]).catch(() => OFFLINE);
     stopWaiting?.();
-    if (outcome !== OFFLINE) lastAnswered = Math.max(lastAnswered, exchange);
+    if (outcome === OFFLINE) lastUnanswered = Math.max(lastUnanswered, exchange);
+    else lastAnswered = Math.max(lastAnswered, exchange);
     const roleLapsed = !outcome.ok && outcome.refused.reason === 'parentModeNeeded';
     store.setState(({ offline, parentMode }) => ({
       // One lost request says nothing of a connection that has carried a later one.

@@ -68,3 +68,10 @@ test.each([-5, 5])('so is one moved by %d hours while a sync waits for its answe
   await clock.pass(1000);
   expect(app.serverNow()).toBeCloseTo(clock.now, -3);
 });
+
+test('a command goes through when the system wrongly says that there is no network', async () => {
+  const { app } = await openInMemory();
+  app.store.setState({ offline: true });
+  expect((await app.finish(app.server.send('sync', {}))).ok).toBe(true);
+  expect(app.state().offline).toBe(false);
+});

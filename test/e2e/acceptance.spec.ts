@@ -176,8 +176,8 @@ test('Acceptance 11: a report made offline is pending, and reaches the parent la
   await expect(card(page, 'Make bed')).toBeVisible();
 
   await page.context().setOffline(true);
-  await expect(page.getByText('Offline', { exact: true })).toBeVisible();
   await button(page, 'Done: Make bed').click();
+  await expect(page.getByText('Offline', { exact: true })).toBeVisible();
   await expect(card(page, 'Make bed')).toContainText('Pending sync');
   await expect(heading(parent, 'All clear')).toBeVisible();
 

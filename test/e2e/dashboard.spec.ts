@@ -1,9 +1,18 @@
 import { DAY } from '../../domain/days';
 import { expect, test } from './support/fixtures';
 import { createHousehold } from './support/household';
-import { button, card, field, heading, lock, openChild, openParent, openTab, signIn } from './support/steps';
-
-const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
+import {
+  button,
+  card,
+  choose,
+  field,
+  heading,
+  lock,
+  openChild,
+  openParent,
+  openTab,
+  signIn,
+} from './support/steps';
 
 test('Praise: a best run is offered, sent with points, shown once and kept', async ({ page, clock }) => {
   const home = await createHousehold({ clock });

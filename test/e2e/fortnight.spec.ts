@@ -200,7 +200,7 @@ test('Fortnight: two parents, three children and three devices end on the balanc
         .flat()
         .filter((title) => title !== curtains);
       await openTab(parent, 'Approvals');
-      await button(parent, new RegExp(`^Approve ${untrusted.length} tasks?$`)).click();
+      await button(parent, untrusted.length > 1 ? `Approve ${untrusted.length} tasks` : /^Approve /).click();
       await expect(parent.getByText(/tasks approved|approved, \+/)).toBeVisible();
     });
   }

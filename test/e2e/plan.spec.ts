@@ -3,6 +3,7 @@ import { createHousehold } from './support/household';
 import {
   button,
   card,
+  choose,
   field,
   heading,
   lock,
@@ -13,7 +14,6 @@ import {
   tapPin,
 } from './support/steps';
 
-const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 const checkbox = (page, name) => page.getByRole('checkbox', { name, exact: true });
 const openRow = (page, title) => card(page, title).getByRole('button').first().click();
 

@@ -1,23 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { dailyTask } from '../../domain/input/taskDraft';
 import { CHILD_COLORS } from '../../domain/looks';
 
 const ICONS = ['fox', 'whale', 'owl'];
-
-const PLAIN_TASK = {
-  icon: 'bed',
-  points: 5,
-  sharing: 'each',
-  repeat: 'daily',
-  date: null,
-  interval: 1,
-  weekdays: [],
-  monthDay: null,
-  endDate: null,
-  dueTime: null,
-  dayPart: 'anytime',
-  steps: [],
-  trusted: false,
-};
 
 /** Shorthand for filling a family, over any way of sending commands. Each gives the id of what it made. */
 export function planning({ send, today, now }) {
@@ -43,7 +28,7 @@ export function planning({ send, today, now }) {
 
     addTask: (title, childIds, fields = {}) =>
       create('addToPlan', (id) => ({
-        tasks: [{ id, fields: { ...PLAIN_TASK, title, childIds, startDate: today(), ...fields } }],
+        tasks: [{ id, fields: { ...dailyTask(childIds, today()), title, icon: 'bed', ...fields } }],
         rewards: [],
       })),
 
