@@ -17,15 +17,11 @@ const NEEDS_BABEL = [
   'test/native/',
 ];
 
-/** These drive screens that meet nothing of a phone's own, so a second platform would repeat the first. */
-const SAME_ON_BOTH = ['history', 'parent', 'plan', 'settings'].map((name) => `/${name}\\.test`);
-
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/test/native'],
   testMatch: ['**/*.test.ts?(x)'],
-  testPathIgnorePatterns: platform === 'android' ? SAME_ON_BOTH : [],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
   transform: {

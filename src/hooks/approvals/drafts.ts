@@ -31,5 +31,3 @@ export function createDrafts() {
     },
   };
 }
-
-export type Drafts = ReturnType<typeof createDrafts>;
