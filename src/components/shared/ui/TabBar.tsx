@@ -30,6 +30,7 @@ export function TabBar({ tabs, state, navigation, insets }: Props) {
       style={[styles.dock, { paddingBottom: Math.max(insets.bottom, space.sm) }]}
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
     >
+      <View style={styles.ground} />
       <View {...TAB_LIST} collapsable={false} style={styles.bar}>
         {tabs.map(({ name, ...look }) => (
           <Tab
@@ -93,6 +94,17 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     alignItems: 'center',
     paddingHorizontal: space.sm,
     pointerEvents: 'box-none',
+  },
+  // Rows fade out behind the bar, rather than showing a sliver below it.
+  ground: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    top: '60%',
+    backgroundColor: colors.pageEnd,
+    boxShadow: `0 0 20px 16px ${colors.pageEnd}`,
+    pointerEvents: 'none',
   },
   bar: {
     flexDirection: 'row',
