@@ -1,6 +1,6 @@
-import { enterAddressAndCode, field } from '../../e2e/support/steps';
+import { enterAddressAndCode, field, openParent, openTab } from '../../e2e/support/steps';
 import { uniqueAddress } from '../../support/inbox';
-import { headed, inOrder, look, refused, saying, screen, stay, tap } from './entries';
+import { headed, inOrder, look, refused, saying, screen, sheet, stay, tap } from './entries';
 
 const code = screen('code', '/code', 'Check your inbox', {
   states: ['full', 'longest'],
@@ -38,9 +38,21 @@ export const setup = screen('setup', '/setup', 'Family Setup', {
   ],
 });
 
+const asGuest = look(
+  'parents-guest',
+  inOrder(
+    tap('Accept'),
+    (page) => openParent(page),
+    (page) => openTab(page, 'Settings'),
+    tap('Parents'),
+  ),
+  saying('You joined by invitation'),
+  { within: [sheet('leave-family', /^Leave /)] },
+);
+
 export const invitation = look(
   'invitation',
   (page, { invited }) => enterAddressAndCode(page, invited),
   headed("You're invited"),
-  { states: ['full', 'longest'], close: tap('Sign out') },
+  { states: ['full', 'longest'], within: [asGuest] },
 );

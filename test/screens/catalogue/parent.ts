@@ -1,12 +1,25 @@
+import { PIN } from '../../../domain/limits';
 import { dayName } from '../../e2e/support/calendar';
 import { button, field, openParent, tapPin } from '../../e2e/support/steps';
 import { headed, look, refused, screen, sheet, tab, tap } from './entries';
+
+const guess = (page) => tapPin(page, '9999');
+
+async function useUpTries(page) {
+  for (let left = PIN.tries - 1; left > 0; left--) {
+    await page.getByText(`Wrong PIN. ${left} `).waitFor();
+    await guess(page);
+  }
+  await button(page, /^Parent, Locked/).click();
+}
+
+const pinLocked = look('pin-locked', useUpTries, headed('Locked for a moment'), { states: ['error'] });
 
 export const pinPad = look('pin', tap(/^Parent/), headed('Enter the parent PIN'), {
   states: ['full', 'offline'],
   close: tap('Back'),
   within: [
-    refused('pin', (page) => tapPin(page, '9999'), 'Wrong PIN'),
+    { ...refused('pin', guess, 'Wrong PIN'), within: [pinLocked] },
     screen('forgot-pin', '/forgot-pin', 'Forgot PIN?', {
       within: [look('forgot-pin-code', tap('Send me a code'), (page) => field(page, '6-digit code'))],
     }),

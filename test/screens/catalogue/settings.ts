@@ -1,4 +1,4 @@
-import { card, field } from '../../e2e/support/steps';
+import { card } from '../../e2e/support/steps';
 import { headed, inOrder, look, refused, screen, sheet, tab, tap } from './entries';
 
 const family = screen('family', '/parent/family', 'Family', {
