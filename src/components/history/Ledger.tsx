@@ -55,7 +55,7 @@ export function Ledger({ above, contentStyle }: { above?: ReactNode; contentStyl
         }
         ListFooterComponent={<LedgerEnd {...ledger} />}
         onEndReached={ledger.loadMore}
-        onEndReachedThreshold={2}
+        onEndReachedThreshold={1}
         drawDistance={DRAW_DISTANCE}
         contentContainerStyle={contentStyle}
         // It would keep the old top row in place, and so push a new one out of sight.

@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/shared/ui/EmptyState';
 import { ErrorState } from '@/components/shared/ui/ErrorState';
 import { Grid } from '@/components/shared/ui/Grid';
 import { Skeleton } from '@/components/shared/ui/Skeleton';
+import { useScreenfuls } from '@/hooks/today/useScreenfuls';
 import { useClientState } from '@/hooks/useClient';
 import { usePagedList } from '@/hooks/usePagedList';
 import { queries } from '@/stores/queries';
@@ -17,6 +18,7 @@ export function Keepsakes({ childId }: { childId: string }) {
   const { t } = useTranslation();
   const offline = useClientState((state) => state.offline);
   const { rows, failed, hasMore, loadMore, retry } = usePagedList(queries.keepsakes(childId, PAGE_SIZE));
+  const drawn = useScreenfuls(rows ?? []);
 
   if (!rows) {
     if (offline)
@@ -29,7 +31,7 @@ export function Keepsakes({ childId }: { childId: string }) {
   return (
     <>
       <Grid>
-        {rows.map((moment) => (
+        {drawn.map((moment) => (
           <Keepsake key={moment.id} moment={moment} />
         ))}
       </Grid>
