@@ -1,6 +1,6 @@
-import { DateTimeField, type DateTimeFieldProps } from './DateTimeField';
+import { WhenField, type WhenFieldProps } from './WhenField';
 
 /** A wall-clock time as `HH:MM`. */
-export function TimeField(props: Omit<DateTimeFieldProps, 'mode' | 'min' | 'max'>) {
-  return <DateTimeField {...props} mode="time" />;
+export function TimeField(props: Omit<WhenFieldProps, 'mode' | 'min' | 'max'>) {
+  return <WhenField {...props} mode="time" />;
 }

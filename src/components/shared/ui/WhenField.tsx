@@ -8,10 +8,10 @@ import { IconButton } from './IconButton';
 import { fieldSurface } from './surfaces';
 import { Text } from './Text';
 
-export type DateTimeFieldProps = Omit<DateTimeInputProps, 'children'> & { hint?: string; error?: string };
+export type WhenFieldProps = Omit<DateTimeInputProps, 'children'> & { hint?: string; error?: string };
 
 /** The frame behind DateField and TimeField. */
-export function DateTimeField({ hint, error, ...input }: DateTimeFieldProps) {
+export function WhenField({ hint, error, ...input }: WhenFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { label, value, onClear } = input;
