@@ -48,7 +48,9 @@ const mix = (from: string, to: string, percent: number) => tinycolor.mix(from, t
 const faded = (color: string, alpha: number) => tinycolor(color).setAlpha(alpha).toRgbString();
 
 // A theme compares the same few colours hundreds of times, and tinycolor would parse them for each.
-const brightnessOf = weakMapMemoize((color: string) => tinycolor(color).getLuminance() + 0.05);
+const brightnessOf = weakMapMemoize((color: string) => tinycolor(color).getLuminance() + 0.05, {
+  maxSize: 500,
+});
 const contrastOf = (a: string, b: string) =>
   Math.max(brightnessOf(a), brightnessOf(b)) / Math.min(brightnessOf(a), brightnessOf(b));
 
