@@ -1,4 +1,5 @@
 import { DAY, HOUR, MINUTE } from '@domain/days';
+import { LIMITS } from '@domain/limits';
 
 import { LOST_REPLY, LOST_REQUEST, SOUND } from './link';
 
@@ -32,6 +33,17 @@ export function createFaults({ dice: { pick, chance }, family, oracle, tally }) 
     app.killAfter(pick([40, 80, 160]));
   }
 
+  const abandoned = [];
+
+  /** Its record stays behind. A parent clears old ones, or the limit on devices would end the test's own. */
+  async function loseSignIn(device) {
+    if (!device.signIn) return false;
+    abandoned.push(device.signIn.deviceId);
+    device.setSignIn(null);
+    if (abandoned.length > LIMITS.devices / 2)
+      await family.send('endDevice', { deviceId: abandoned.shift() });
+  }
+
   /** How often each comes up. One that finds nothing to spoil returns false. */
   const onTheDevice = {
     'network down': [8, ({ link }) => link.set('down')],
@@ -48,7 +60,7 @@ export function createFaults({ dice: { pick, chance }, family, oracle, tally }) 
       4,
       (device) => void (device.skew = pick([1, -1]) * pick([7 * MINUTE, 5 * HOUR, DAY, 400 * DAY])),
     ],
-    'sign-in lost': [1, (device) => device.setSignIn(null)],
+    'sign-in lost': [1, loseSignIn],
     'device ended': [
       1,
       ({ signIn }) => signIn !== null && family.send('endDevice', { deviceId: signIn.deviceId }),
