@@ -5,7 +5,8 @@ export type Toast = {
   id: number;
   text: string;
   tone: Tone;
-  action?: { label: string; onPress: () => void };
+  /** For parent mode only, unless `whileLocked`. */
+  action?: { label: string; onPress: () => void; whileLocked?: boolean };
 };
 
 export const useToasts = create<{ toast: Toast | null }>(() => ({ toast: null }));

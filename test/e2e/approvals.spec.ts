@@ -59,6 +59,7 @@ test('Approvals: a rejection carries a typed note, never a phrase of praise', as
   await expect(page.getByText('Tidy up rejected for Mia')).toBeVisible();
 
   await lock(page);
+  expect(await button(page, 'Undo').count()).toBe(0);
   await openChild(page, 'Mia');
   await expect(card(page, 'Make bed')).toContainText('The pillow too, please');
   await expect(button(page, 'Try again: Tidy up')).toBeVisible();

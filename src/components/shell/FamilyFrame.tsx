@@ -6,6 +6,7 @@ import { OwnDeviceStart } from '@/components/picker/OwnDeviceStart';
 import { Banner } from '@/components/shared/ui/Banner';
 import { PageNotice } from '@/components/shared/ui/Page';
 import { useClientState } from '@/hooks/useClient';
+import { useParentToasts } from '@/hooks/useParentToasts';
 import { space } from '@/theme';
 
 import { useLaterScreens } from './later';
@@ -14,6 +15,7 @@ import { useLaterScreens } from './later';
 export function FamilyFrame({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const offline = useClientState((state) => state.offline);
+  useParentToasts();
   const notice = offline && (
     <Banner
       tone="warning"

@@ -35,7 +35,11 @@ export function useAlerts() {
     showToast({
       tone: 'accent',
       text: texts.length > 1 ? t('notifications.alert.several', { count: texts.length }) : texts[0],
-      action: { label: t('notifications.alert.view'), onPress: () => router.navigate('/parent/approvals') },
+      action: {
+        label: t('notifications.alert.view'),
+        onPress: () => router.navigate('/parent/approvals'),
+        whileLocked: device.role === 'parent',
+      },
     });
   }
 
