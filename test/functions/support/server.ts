@@ -1,19 +1,19 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import { getApps, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { runCommand } from '@functions/runCommand';
 
 import { PROJECT_ID } from '../../../dev/localServices';
+import { adminApp } from './adminApp';
 
 /** From the range kept for documentation. It only labels a caller; nothing connects to it. */
 export const uniqueIp = () => `2001:db8::${randomBytes(6).toString('hex').match(/..../g).join(':')}`;
 
 /** The real commands, run in this process against the emulators, with a recording mailer and a still clock. */
 export function createServer({ projectId = PROJECT_ID, now = Date.now() as number | string } = {}) {
-  const app = getApps().find(({ name }) => name === projectId) ?? initializeApp({ projectId }, projectId);
+  const app = adminApp(projectId);
 
   const server = {
     db: getFirestore(app),

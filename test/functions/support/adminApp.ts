@@ -1,0 +1,18 @@
+import { getApps, initializeApp } from 'firebase-admin/app';
+import { getFirestore, GrpcStatus } from 'firebase-admin/firestore';
+
+/** The emulator has words of its own for a transaction that lost a lock. The SDK retries only Firestore's. */
+function asAborted(error) {
+  if (/Transaction is invalid or closed/.test(error.message)) error.code = GrpcStatus.ABORTED;
+  throw error;
+}
+
+function open(projectId) {
+  const app = initializeApp({ projectId }, projectId);
+  const db = getFirestore(app);
+  const transact = db.runTransaction.bind(db);
+  db.runTransaction = (work, options) => transact((tx) => work(tx).catch(asAborted), options);
+  return app;
+}
+
+export const adminApp = (projectId) => getApps().find(({ name }) => name === projectId) ?? open(projectId);
