@@ -1,5 +1,5 @@
 import { getApps, initializeApp } from 'firebase-admin/app';
-import { getFirestore, GrpcStatus } from 'firebase-admin/firestore';
+import { Firestore, getFirestore, GrpcStatus } from 'firebase-admin/firestore';
 
 /** The emulator has words of its own for a transaction that lost a lock. The SDK retries only Firestore's. */
 function asAborted(error) {
@@ -10,8 +10,8 @@ function asAborted(error) {
 function open(projectId) {
   const app = initializeApp({ projectId }, projectId);
   const db = getFirestore(app);
-  const transact = db.runTransaction.bind(db);
-  db.runTransaction = (work, options) => transact((tx) => work(tx).catch(asAborted), options);
+  db.runTransaction = (work, options) =>
+    Firestore.prototype.runTransaction.call(db, (tx) => work(tx).catch(asAborted), options);
   return app;
 }
 
