@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/shared/ui/EmptyState';
+import { List } from '@/components/shared/ui/List';
 import { Page } from '@/components/shared/ui/Page';
 import { SectionTitle } from '@/components/shared/ui/SectionTitle';
 import { useDecisions, type Decisions } from '@/hooks/approvals/useDecisions';
@@ -11,7 +11,6 @@ import { selectLines, type Line } from '@/hooks/approvals/waitingItems';
 import { useClientState } from '@/hooks/useClient';
 import { useTapGuard } from '@/hooks/useTapGuard';
 import { AccentProvider } from '@/hooks/useTheme';
-import { DRAW_DISTANCE } from '@/components/shared/ui/lists';
 import { useWide } from '@/hooks/useWide';
 import { space } from '@/theme';
 
@@ -30,7 +29,7 @@ export function ApprovalsScreen() {
   return (
     <Page
       list={(content) => (
-        <FlashList
+        <List
           data={lines}
           keyExtractor={(line) => (line.kind === 'heading' ? line.child.id : line.row.id)}
           getItemType={(line) => line.kind}
@@ -40,7 +39,6 @@ export function ApprovalsScreen() {
             </View>
           )}
           numColumns={columns}
-          drawDistance={DRAW_DISTANCE}
           overrideItemLayout={(layout, line) => {
             layout.span = line.kind === 'heading' ? columns : 1;
           }}
@@ -58,7 +56,6 @@ export function ApprovalsScreen() {
             paddingHorizontal: Number(content.paddingHorizontal) - GUTTER,
           }}
           keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
         />
       )}
     />

@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { ChildChoice } from '@/components/family/ChildChoice';
-import { DRAW_DISTANCE } from '@/components/shared/ui/lists';
+import { List } from '@/components/shared/ui/List';
 import { SectionTitle } from '@/components/shared/ui/SectionTitle';
 import { useLedger } from '@/hooks/history/useLedger';
 import { useChildren, useFamily } from '@/hooks/useFamily';
@@ -25,7 +24,7 @@ export function Ledger({ above, contentStyle }: { above?: ReactNode; contentStyl
   const [undoing, setUndoing] = useState<Undoing | null>(null);
   return (
     <>
-      <FlashList
+      <List
         data={entries}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
@@ -56,10 +55,7 @@ export function Ledger({ above, contentStyle }: { above?: ReactNode; contentStyl
         ListFooterComponent={<LedgerEnd {...ledger} />}
         onEndReached={ledger.loadMore}
         onEndReachedThreshold={1}
-        drawDistance={DRAW_DISTANCE}
         contentContainerStyle={contentStyle}
-        // It would keep the old top row in place, and so push a new one out of sight.
-        maintainVisibleContentPosition={{ disabled: true }}
       />
       {undoing ? <UndoQuestion {...undoing} onClose={() => setUndoing(null)} /> : null}
     </>

@@ -1,8 +1,8 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { DRAW_DISTANCE } from '@/components/shared/ui/lists';
+import { List } from '@/components/shared/ui/List';
 import { useWide } from '@/hooks/useWide';
 import { space } from '@/theme';
 
@@ -30,19 +30,16 @@ export function PlanList<Item extends { id: string }>({
 }: Props<Item>) {
   const columns = useWide() && !oneColumn ? 2 : 1;
   return (
-    <FlashList
+    <List
       {...list}
       key={columns}
       numColumns={columns}
-      drawDistance={DRAW_DISTANCE}
       keyExtractor={({ id }) => id}
       getItemType={(item) => (isHeading?.(item) ? 'heading' : 'row')}
       overrideItemLayout={(layout, item) => void (layout.span = isHeading?.(item) ? columns : 1)}
       renderItem={({ item }) => <View style={styles.cell}>{renderRow(item)}</View>}
       ListHeaderComponentStyle={styles.cell}
       ListFooterComponentStyle={styles.cell}
-      // It would scroll along with a row that is being moved.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ ...padding, paddingHorizontal: Number(padding.paddingHorizontal) - GUTTER }}
     />
   );
