@@ -107,6 +107,6 @@ export async function seeAllMoments({ home }: Stage) {
   const unseen = home.all('moments').filter((moment) => !moment.seen);
   for (const { id: childId } of home.all('children')) {
     const ids = unseen.filter((moment) => moment.childId === childId).map(({ id }) => id);
-    await home.run('seeMoments', { childId, ids: ids.slice(0, LIMITS.batch) });
+    if (ids.length > 0) await home.run('seeMoments', { childId, ids: ids.slice(0, LIMITS.batch) });
   }
 }

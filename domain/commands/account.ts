@@ -68,8 +68,8 @@ export const accountCommands = {
   ]).returns<{ mailed: boolean }>(),
   findInvitations: command('device', {}).returns<Invitation[]>(),
   acceptInvitation: command('device', { familyId: id }, ['invitationGone', 'hasFamily']).returns<SignIn>(),
-  declineInvitation: command('device', { familyId: id }),
-  removeParent: command('founder', { email }),
+  declineInvitation: command('device', { familyId: id }, ['invitationGone']),
+  removeParent: command('founder', { email }, ['invitationGone']),
   leaveFamily: command('parent', {}, ['founderCannotLeave']),
 
   setDeviceRole: command(
@@ -77,5 +77,5 @@ export const accountCommands = {
     { deviceId: id, role: z.enum(DEVICE_ROLES), childId: z.nullable(id), pin },
     [...PIN_CHECK, 'deviceGone', 'childGone'],
   ),
-  endDevice: command('parent', { deviceId: id }),
+  endDevice: command('parent', { deviceId: id }, ['deviceGone']),
 };

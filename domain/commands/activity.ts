@@ -42,7 +42,10 @@ export const activityCommands = {
     [...AS_CHILD, 'rewardGone', 'rewardLimit', 'notEnoughPoints', 'changed'],
   ),
   cancelRequest: command('family', { id, revision }, [...AS_CHILD, 'alreadyDecided', 'changed']),
-  seeMoments: command('family', { childId: id, ids: field.setOf(field.rowId, LIMITS.batch) }, AS_CHILD),
+  seeMoments: command('family', { childId: id, ids: field.setOf(field.rowId, LIMITS.batch) }, [
+    ...AS_CHILD,
+    'changed',
+  ]),
 
   /**
    * Approves or rejects reports, and grants or declines requests. Each item it decides moves on by one

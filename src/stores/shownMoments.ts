@@ -57,7 +57,8 @@ export async function confirmSeen({ store, server }: Client, childId: string) {
     .slice(0, LIMITS.batch);
   if (ids.length === 0 || !store.getState().identity) return;
   const outcome = await server.send('seeMoments', { childId, ids });
-  if (!outcome.ok && outcome.refused.reason !== 'childGone') return;
+  // Either refusal means that the server no longer has them.
+  if (!outcome.ok && !['childGone', 'changed'].includes(outcome.refused.reason)) return;
   useShownMoments.setState(({ unconfirmed }) => ({
     unconfirmed: unconfirmed.filter(({ id }) => !ids.includes(id)),
   }));

@@ -33,12 +33,12 @@ test('a child’s device needs a child of the family', async () => {
   expect(await founder.refusal('setDeviceRole', marking(founder, 'child', randomUUID()))).toBe('childGone');
 });
 
-test('ending a device stops it at once, and may be repeated', async () => {
+test('ending a device stops it at once, and a repeat says so', async () => {
   const founder = await makeFamily(server);
   const tablet = await signIn(server, founder.email);
   await founder.run('endDevice', { deviceId: tablet.deviceId });
-  await founder.run('endDevice', { deviceId: tablet.deviceId });
 
+  expect(await founder.refusal('endDevice', { deviceId: tablet.deviceId })).toBe('deviceGone');
   expect(await tablet.refusal('sync')).toBe('deviceEnded');
   expect(await founder.refusal('setDeviceRole', marking(tablet, 'shared'))).toBe('deviceGone');
 });
@@ -47,7 +47,7 @@ test('another family’s device is out of reach', async () => {
   const [founder, stranger] = [await makeFamily(server), await makeFamily(server)];
   const before = await founder.record();
 
-  await stranger.run('endDevice', { deviceId: founder.deviceId });
+  expect(await stranger.refusal('endDevice', { deviceId: founder.deviceId })).toBe('deviceGone');
   expect(await stranger.refusal('setDeviceRole', marking(founder, 'parent'))).toBe('deviceGone');
   expect(await founder.record()).toEqual(before);
 });

@@ -63,7 +63,7 @@ test('an invitation that was never made, declined or withdrawn cannot be accepte
   const { founder, guest, invitation } = await invitedGuest();
   const stranger = await signIn(server);
   expect(await stranger.refusal('acceptInvitation', invitation)).toBe('invitationGone');
-  await stranger.run('declineInvitation', invitation);
+  expect(await stranger.refusal('declineInvitation', invitation)).toBe('invitationGone');
   expect(await guest.run('findInvitations')).toHaveLength(1);
 
   await guest.run('declineInvitation', invitation);
@@ -107,11 +107,19 @@ test.each(['is removed', 'leaves'])(
   },
 );
 
+test('another family’s parent cannot be removed', async () => {
+  const [founder, stranger] = [await makeFamily(server), await makeFamily(server)];
+  const phone = await joinFamily(server, founder);
+
+  expect(await stranger.refusal('removeParent', { email: phone.email })).toBe('invitationGone');
+  expect(await phone.refusal('sync')).toBeNull();
+});
+
 test('the founder can neither leave nor be removed', async () => {
   const founder = await makeFamily(server);
 
   expect(await founder.refusal('leaveFamily')).toBe('founderCannotLeave');
-  await founder.run('removeParent', { email: founder.email });
+  expect(await founder.refusal('removeParent', { email: founder.email })).toBe('invitationGone');
   expect(await founder.refusal('sync')).toBeNull();
   expect((await signIn(server, founder.email)).uid).toBe(founder.uid);
 });

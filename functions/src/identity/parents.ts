@@ -1,6 +1,7 @@
 import type { QuerySnapshot, Transaction } from 'firebase-admin/firestore';
 
 import type { InvitedParent } from '@domain/model/family';
+import { Refusal } from '@domain/refusals';
 
 import type { FamilyCall } from '../call';
 import { addressRef, devicesOf, parentRef } from '../store/refs';
@@ -18,6 +19,7 @@ export async function dropParent(tx: Transaction, { db, familyId, uid }: FamilyC
     tx.get(devicesOf(db, uid)),
   ]);
 
+  if (!parent.exists) throw new Refusal('invitationGone');
   tx.delete(parent.ref);
   if (parent.data()?.status !== 'joined') return;
   tx.delete(addressRef(db, email));

@@ -21,7 +21,8 @@ export function InvitationCard({ invitation: { familyId, familyName, invitedBy }
   }
 
   async function decline() {
-    if ((await declining.run(server.send('declineInvitation', { familyId }))).ok) onGone(familyId);
+    const outcome = await declining.run(server.send('declineInvitation', { familyId }));
+    if (outcome.ok || outcome.refused.reason === 'invitationGone') onGone(familyId);
   }
 
   return (

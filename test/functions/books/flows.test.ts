@@ -95,6 +95,7 @@ test("another family's ids change nothing in either family", async () => {
   const before = await both();
 
   const id = randomUUID();
+  const [moment] = await other.all('moments');
   const theirTask = { id: task, revision: 1 };
   // prettier-ignore
   for (const [name, input, refusal] of [
@@ -103,6 +104,7 @@ test("another family's ids change nothing in either family", async () => {
     ['applyForReward', other.application(own.mia), 'rewardGone'],
     ['cancelRequest', { id: request.id, revision: 1 }, 'changed'],
     ['seeMoments', { childId: mia, ids: [id] }, 'childGone'],
+    ['seeMoments', { childId: own.mia, ids: [moment.id] }, 'changed'],
     ['recordTask', { ...keyOf(row), revision: 1, note: null }, 'childGone'],
     ['excuse', { ...keyOf(row), revision: 1, excused: true }, 'childGone'],
     ['adjustPoints', { id, fields: { childId: mia, direction: 'take', points: 1, note: 'No' } }, 'childGone'],
