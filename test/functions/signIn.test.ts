@@ -6,7 +6,7 @@ import { DAY, HOUR, MINUTE } from '@domain/days';
 import { LIMITS } from '@domain/limits';
 
 import { uniqueAddress } from '../support/inbox';
-import { deviceFrom, familyFields, makeFamily, signIn } from './support/household';
+import { deviceFrom, FAMILY_PIN, familyFields, makeFamily, signIn } from './support/household';
 import { outcomesOf, RACE_TIMEOUT } from './support/races';
 import { createLoneServer, createServer } from './support/server';
 import { everythingIn } from './support/snapshot';
@@ -183,6 +183,24 @@ test('families that sign up together do not hold each other up', { timeout: RACE
   const founders = await Promise.all(Array.from({ length: 20 }, () => makeFamily(server)));
 
   expect(new Set(founders.map(({ uid }) => uid)).size).toBe(20);
+});
+
+test('past the limit of devices, one that a parent has marked or lately unlocked stays', async () => {
+  const founder = await makeFamily(server);
+  const own = await signIn(server, founder.email);
+  await founder.run('setDeviceRole', {
+    deviceId: own.deviceId,
+    role: 'parent',
+    childId: null,
+    pin: FAMILY_PIN,
+  });
+  const forgotten = await signIn(server, founder.email);
+  server.advance(1);
+  await founder.unlock();
+  for (let count = 3; count <= LIMITS.devices; count++) await signIn(server, founder.email);
+
+  const answers = await Promise.all([founder, own, forgotten].map((device) => device.refusal('sync')));
+  expect(answers).toEqual([null, null, 'deviceEnded']);
 });
 
 test('past the limit of devices, the oldest makes way', async () => {

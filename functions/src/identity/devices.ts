@@ -1,4 +1,4 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import type { QueryDocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
 import { LIMITS, PARENT_MODE } from '@domain/limits';
 import type { Device } from '@domain/model/account';
@@ -26,12 +26,17 @@ export function addDevice(
   });
 }
 
-/** Past the limit the oldest go. That need not be atomic, so sign-in holds no lock on the whole list. */
+const isMarked = (device: QueryDocumentSnapshot<Device>) => Number(device.data().role !== 'shared');
+
+/**
+ * Past the limit, the shared device goes whose PIN pad has been idle longest, since each unlock writes its
+ * record. That need not be atomic, so sign-in holds no lock on the whole list.
+ */
 export async function makeWayFor({ db }: VisitorCall, uid: string, deviceId: string) {
   const { docs } = await devicesOf(db, uid).get();
   const surplus = docs
     .filter(({ id }) => id !== deviceId)
-    .sort((a, b) => b.data().createdAt - a.data().createdAt)
+    .sort((a, b) => isMarked(b) - isMarked(a) || b.updateTime.toMillis() - a.updateTime.toMillis())
     .slice(LIMITS.devices - 1);
   await Promise.all(surplus.map(({ ref }) => ref.delete()));
 }
