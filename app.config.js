@@ -77,6 +77,7 @@ module.exports = {
   ],
   experiments: { reactCompiler: true },
   extra: {
+    operator: process.env.EXPO_PUBLIC_OPERATOR,
     firebase: {
       apiKey: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
       projectId: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,

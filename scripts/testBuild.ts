@@ -8,6 +8,7 @@ const SETTINGS = {
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo-build-check',
   EXPO_PUBLIC_FIREBASE_APP_ID: '1:0:web:0',
   EXPO_PUBLIC_FIREBASE_REGION: 'us-central1',
+  EXPO_PUBLIC_OPERATOR: 'privacy@example.com',
 };
 
 runScript(async () => {

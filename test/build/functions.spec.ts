@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { cpSync, existsSync, mkdirSync, mkdtempSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -36,5 +36,22 @@ test('the functions load outside the checkout with only their own dependencies',
     visitor: expect.objectContaining({ callableTrigger: {} }),
     household: expect.objectContaining({ callableTrigger: {} }),
     sweep: expect.objectContaining({ scheduleTrigger: expect.anything() }),
+  });
+});
+
+test('a deploy stops on a wrong setting, and names it', () => {
+  const sound = {
+    SMTP_HOST: 'smtp.example.com',
+    SMTP_PORT: '587',
+    SMTP_USER: 'finch',
+    MAIL_FROM: 'a@example.com',
+  };
+  const check = (settings) =>
+    spawnSync('npm', ['run', 'check:settings'], { env: { ...process.env, ...settings }, encoding: 'utf8' });
+
+  expect(check(sound).status).toBe(0);
+  expect(check({ ...sound, SMTP_PORT: '25' })).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('SMTP_PORT must be'),
   });
 });

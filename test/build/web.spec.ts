@@ -8,5 +8,8 @@ test('the web export opens to Welcome without asking any other host', async ({ p
 
   await expect(page.getByRole('heading', { name: 'Tidyfinch' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Send me a code' })).toBeVisible();
+
+  await page.goto(`${host.url}/privacy`);
+  await expect(page.getByText('about your data: privacy@example.com')).toBeVisible();
   host.close();
 });

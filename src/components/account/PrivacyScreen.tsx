@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/shared/ui/Card';
@@ -13,18 +14,21 @@ const TOPICS = [
   ['where', 'globe'],
   ['howLong', 'hourglass'],
   ['choices', 'key'],
+  ['operator', 'envelope'],
 ] as const;
 
 export function PrivacyScreen() {
   const { t } = useTranslation();
+  const operator: string | undefined = Constants.expoConfig?.extra?.operator;
+  const topics = TOPICS.filter(([topic]) => topic !== 'operator' || operator);
   return (
     <Page width="narrow">
       <ScreenHeader title={t('privacy.title')} />
       <Intro compact picture="house" text={t('privacy.intro')} />
-      {TOPICS.map(([topic, picture]) => (
+      {topics.map(([topic, picture]) => (
         <Card key={topic}>
           <SectionTitle picture={picture} title={t(`privacy.${topic}.title`)} />
-          <Text>{t(`privacy.${topic}.text`)}</Text>
+          <Text>{t(`privacy.${topic}.text`, { operator })}</Text>
         </Card>
       ))}
     </Page>
