@@ -1,4 +1,6 @@
+import { createInstance } from 'i18next';
 import { afterEach, expect, test, vi } from 'vitest';
+import { texts as spanish } from '@/locales/es';
 import { createFormats } from './formats';
 
 const british = createFormats('en-GB', true);
@@ -38,4 +40,20 @@ test('names and numbers follow the language', () => {
   expect(dutch.number(10000)).toBe('10.000');
   expect([5, -10, 0].map(british.signed)).toEqual(['+5', '−10', '0']);
   expect(british.percent(0.75)).toBe('75%');
+});
+
+test('a Spanish list ends in “e” before the sound of an i', async () => {
+  const t = await createInstance().init({
+    showSupportNotice: false,
+    lng: 'es',
+    resources: { es: { translation: spanish } },
+  });
+  const withMia = (name) => createFormats('es-ES', true, t).list(['Mia', name]);
+  expect(['Ben', 'Inés', 'Íñigo', 'Hilda', 'Ian'].map(withMia)).toEqual([
+    'Mia y Ben',
+    'Mia e Inés',
+    'Mia e Íñigo',
+    'Mia e Hilda',
+    'Mia y Ian',
+  ]);
 });

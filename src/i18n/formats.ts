@@ -22,6 +22,9 @@ type Pattern = keyof typeof PATTERNS;
 /** French, Spanish and Dutch write days and months in lower case, except to open a heading. */
 const asHeading = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
+/** Spanish says "Mia e Inés", but "agua y hielo". */
+const OPENS_ON_I = /^h?[ií](?![aeoáéó])/i;
+
 /** Formatters for one locale. Intl instances are slow to make, so each is made at first use and kept. */
 export function createFormats(locale: string, uses24hourClock: boolean | null, t: TFunction) {
   const hourCycle = uses24hourClock === null ? undefined : uses24hourClock ? 'h23' : 'h12';
@@ -73,7 +76,11 @@ export function createFormats(locale: string, uses24hourClock: boolean | null, t
     list: (names: readonly string[]): string =>
       names.length < 2
         ? names.join('')
-        : t('common.list', { others: names.slice(0, -1).join(', '), last: names.at(-1) }),
+        : t('common.list', {
+            others: names.slice(0, -1).join(', '),
+            last: names.at(-1),
+            context: OPENS_ON_I.test(names.at(-1) ?? '') ? 'beforeI' : undefined,
+          }),
   };
 }
 
