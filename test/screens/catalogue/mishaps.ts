@@ -20,6 +20,21 @@ export const notFound = look(
   mishap,
 );
 
+const LATER_SCREENS = /laterScreens/;
+
+export const notLoaded = look(
+  'not-loaded',
+  inOrder(
+    (page) => page.route(LATER_SCREENS, (route) => route.abort()),
+    (page) => page.goto('/privacy'),
+  ),
+  headed("That didn't load"),
+  {
+    states: ['error'],
+    close: inOrder((page) => page.unroute(LATER_SCREENS), tap('Try again'), tap('Back')),
+  },
+);
+
 export const crash = look(
   'crash',
   inOrder((page) => page.evaluate(breakNumbers), tap(/^Mia,/)),

@@ -1,10 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 import { signIn } from '../../e2e/support/steps';
 import type { Cast } from '../states';
+import { abroad } from './abroad';
 import { invitation, setup, welcome } from './arrival';
 import { pictureView, today } from './child';
 import { screen, stay, type Screen } from './entries';
-import { crash, notFound } from './mishaps';
+import { crash, notFound, notLoaded } from './mishaps';
 import { home, pinPad } from './parent';
 import { plan } from './plan';
 import { settings } from './settings';
@@ -13,7 +14,7 @@ const picker = screen('picker', '/', "Who's here?", {
   states: ['childless', 'empty', 'full', 'longest', 'offline'],
   open: (page, { email }) => signIn(page, email),
   close: stay,
-  within: [today, pictureView, pinPad, notFound, crash],
+  within: [today, pictureView, pinPad, notFound, notLoaded, crash],
 });
 
 /** Passes an entry that another tour shows. */
@@ -28,7 +29,7 @@ const through = ({ name, open, close, proof }: Screen, next: Screen): Screen => 
 
 /** Every screen and sheet. Each tour starts on a new device. */
 export const TOURS = {
-  arrival: [welcome, setup, invitation],
+  arrival: [welcome, setup, abroad, invitation],
   child: [picker],
   parent: [through(picker, home)],
   plan: [through(picker, through(home, plan))],
