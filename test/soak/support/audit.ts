@@ -10,7 +10,7 @@ import { expectSoundBooks } from '../../support/books/invariants';
 
 const SHELVES = ['children', 'tasks', 'rewards', 'occurrences', 'requests', 'ledger', 'moments', 'summaries'];
 
-const byId = (docs) => Object.fromEntries(docs.map((doc) => [doc.id, doc]));
+export const byId = (docs) => Object.fromEntries(docs.map((doc) => [doc.id, doc]));
 
 /** Reads a whole family from Firestore, and holds it to every invariant of the books. */
 export async function auditBooks({ server }, { path, list }) {

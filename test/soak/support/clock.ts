@@ -4,9 +4,10 @@ import { MINUTE } from '@domain/days';
 
 /** Listeners answer in real time, and slowly on a busy machine. */
 const REAL_PATIENCE = 60_000;
+const LONG_WAIT = 10_000;
 
 /** Simulated time. It stands still while an event runs, so a slow machine never looks like a slow network. */
-export function createClock(start, realPatience = REAL_PATIENCE) {
+export function createClock(start, { patience = REAL_PATIENCE, onLongWait = async () => {} } = {}) {
   const events = [];
 
   const clock = {
@@ -38,12 +39,17 @@ export function createClock(start, realPatience = REAL_PATIENCE) {
 
     /** Lets time pass until `check` no longer throws. */
     async waitFor(check) {
-      const deadline = Date.now() + realPatience;
+      const deadline = Date.now() + patience;
+      let longFrom = Date.now() + LONG_WAIT;
       for (let round = 1; ; round++) {
         try {
           return await check();
         } catch (error) {
           if (Date.now() > deadline) throw error;
+        }
+        if (Date.now() > longFrom) {
+          await onLongWait();
+          longFrom = Date.now() + LONG_WAIT;
         }
         await clock.pass(200);
         await sleep(Math.min(round, 100));

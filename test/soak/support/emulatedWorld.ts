@@ -15,6 +15,7 @@ import { createServer } from '../../functions/support/server';
 import { planning } from '../../support/planning';
 import { createClock } from './clock';
 import { createDevice } from './device';
+import { watchForLapses } from './emulatorLapses';
 
 // The SDK logs each refusal by the rules, and these tests cause many.
 setLogLevel('silent');
@@ -32,9 +33,12 @@ export async function newProject() {
 /** The real commands in this process, and the real Firestore SDK under the rules, on one simulated clock. */
 export async function createWorld(start, { project = undefined, patience = undefined } = {}) {
   const projectId = project ?? (await newProject());
-  const clock = createClock(start, patience);
+  const [devices, sdks, menders] = [[], [], []];
+  const clock = createClock(start, {
+    patience,
+    onLongWait: () => Promise.all(menders.map((mend) => mend())),
+  });
   const server = Object.defineProperty(createServer({ projectId }), 'now', { get: () => clock.now });
-  const [devices, sdks] = [[], []];
 
   const world = {
     clock,
@@ -56,7 +60,12 @@ export async function createWorld(start, { project = undefined, patience = undef
         world.onServed(envelope, reply);
         return reply;
       }
-      return { uid, deviceId: claims.device, backend: { ...firestoreDocuments(() => firestore), call } };
+      const { documents, mend } = watchForLapses(
+        firestoreDocuments(() => firestore),
+        server.db,
+      );
+      menders.push(mend);
+      return { uid, deviceId: claims.device, backend: { ...documents, call } };
     },
 
     signIn: async (email) => world.connect((await signIn(server, email)).claims),
