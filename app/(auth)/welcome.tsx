@@ -1,3 +1,1 @@
-import { later } from '@/components/shell/later';
-
-export default later('WelcomeScreen');
+export { WelcomeScreen as default } from '@/components/auth/WelcomeScreen';

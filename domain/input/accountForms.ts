@@ -11,7 +11,6 @@ const pinsMatch = z.refine<{ pin: string; pinAgain: string }>(({ pin, pinAgain }
   error: problem('pinsDiffer'),
 });
 
-export const addressFields = z.strictObject({ email: field.email });
 export const codeFields = z.strictObject({ code: field.mailedCode });
 export const setupFields = z.strictObject({ name: familyName, ...pinTwice }).check(pinsMatch);
 export const pinChangeFields = z.strictObject({ currentPin: field.pin, ...pinTwice }).check(pinsMatch);

@@ -6,7 +6,7 @@ import { LANGUAGES } from '../looks';
 import { PICTURE_IDS } from '../pictures';
 import { isTimeZone } from '../zones';
 import { problem } from './problems';
-import { cleanAddress, cleanCode, cleanNumber, withoutInvisible } from './typing';
+import { cleanAddress, cleanCode, cleanNumber, isAddress, withoutInvisible } from './typing';
 
 // Each field takes what a person typed and gives the clean value. Parsing that value again changes
 // nothing, so a form and the server use the same schema.
@@ -52,9 +52,7 @@ export const transferCode = cleaned((typed) => cleanCode(typed).slice(0, 64)).ch
   z.minLength(1, problem('required')),
 );
 
-export const email = cleaned(cleanAddress).check(
-  z.refine((value) => value.length <= 254 && z.regexes.email.test(value), problem('email')),
-);
+export const email = cleaned(cleanAddress).check(z.refine(isAddress, problem('email')));
 
 export const confirmation = cleaned(cleanCode).check(z.regex(/^DELETE$/, problem('confirmation')));
 

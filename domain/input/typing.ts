@@ -29,3 +29,7 @@ export const cleanAddress = (typed: string) =>
     .replace(/\u2019/g, "'")
     .trim()
     .toLowerCase();
+
+const ADDRESS = /^[\w'+-]+(\.[\w'+-]+)*@([a-z\d][a-z\d-]*\.)+[a-z]{2,}$/;
+
+export const isAddress = (clean: string) => clean.length <= 254 && ADDRESS.test(clean);

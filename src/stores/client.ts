@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Backend, Stop } from '@/services/backend';
 import type { Platform } from '@/services/platform';
 import type { Services } from '@/services/services';
+import { signInNoteIn } from '@/services/signInNote';
 
 import { createCopyKeeper } from './copyKeeper';
 import { createDecide } from './decisions';
@@ -73,11 +74,13 @@ export function createClient({ loadBackend, pushNotifier }: Services, platform: 
     /** Fills the store from what the device has saved. The first screen needs no more. */
     async open() {
       const copy = await copyKeeper.read();
-      if (copy) {
-        store.setState({ copy, now: platform.now() + copy.clockOffset });
-        await Promise.all([queue.load(), offlinePin.refresh()]);
+      if (!copy) {
+        const isVisitor = await signInNoteIn(platform.storage).isAbsent();
+        return store.setState({ session: isVisitor ? 'signedOut' : 'unknown' });
       }
-      store.setState({ session: copy ? 'signedIn' : 'unknown' });
+      store.setState({ copy, now: platform.now() + copy.clockOffset });
+      await Promise.all([queue.load(), offlinePin.refresh()]);
+      store.setState({ session: 'signedIn' });
     },
 
     /** Starts everything that talks to the server. */

@@ -29,6 +29,20 @@ test('it does after a restart too, and spares a report made elsewhere since', as
   expect([received(), stored(), reopened.state().queue]).toEqual([['undo'], ['reported'], []]);
 });
 
+test('a second undo takes back the report that the first one spared', async () => {
+  const { home, mia, device, app, link, clock, stored } = await openInMemory();
+  link.set('down');
+  await app.tap('report');
+  const reopened = await device.relaunch();
+  await home.report(reopened.cards()[0].taskId, mia);
+  await reopened.tap('undo');
+  await reopened.tap('undo');
+
+  link.set('up');
+  await clock.pass(10_000);
+  expect(stored()).toEqual(['open']);
+});
+
 test.each([Infinity, 0])('an undo follows a report whose reply was lost (room: %d)', async (room) => {
   const { device, app, link, disk, clock, stored } = await openInMemory();
   link.set('down');

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { SOUND } from '../../test/soak/support/link';
 import { openInMemory } from '../../test/soak/support/memoryWorld';
+import { selectPhase } from './selectors';
 import { OFFLINE } from './server';
 
 test('Sign out does not pretend when the sign-in cannot be reached', async () => {
@@ -47,4 +48,36 @@ test('a sign-in is finished when the network drops right after it and comes back
   link.set('up');
   await clock.pass(20_000);
   expect([app.isReady(), app.state().offline]).toEqual([true, false]);
+});
+
+test.each(['closeAccount', 'leaveFamily'])(
+  '%s does not pass for done on a device that was ended',
+  async (way) => {
+    const { device, clock } = await openInMemory();
+    const refusal = { ok: false, refused: { reason: 'deviceEnded' } };
+    const app = await device.relaunch({
+      adapt: (backend) => ({
+        ...backend,
+        call: async (sent) => (sent.name === way ? { now: clock.now, ...refusal } : backend.call(sent)),
+      }),
+    });
+    expect(await app.finish(app.session[way]('DELETE'))).toEqual(refusal);
+  },
+);
+
+test('without a copy, only a device that was signed in waits for Firebase', async () => {
+  const { device, disk, clock } = await openInMemory();
+  const phaseWithoutFirebase = async () =>
+    selectPhase((await device.relaunch({ adapt: () => new Promise(() => {}) })).state());
+
+  device.app.kill();
+  for (const key of disk.keysOf('copy')) disk.values.delete(key);
+  expect(await phaseWithoutFirebase()).toBe('loading');
+  disk.values.clear();
+  expect(await phaseWithoutFirebase()).toBe('signedOut');
+
+  // As after reinstalling on iOS, where the keychain outlives the app.
+  const app = await device.relaunch();
+  await clock.pass(10_000);
+  expect(app.isReady()).toBe(true);
 });

@@ -1,4 +1,5 @@
 import type { Backend } from '@/services/backend';
+import { signInNoteIn } from '@/services/signInNote';
 import type { InputOf } from '@domain/commands/catalog';
 
 import type { CopyKeeper } from './copyKeeper';
@@ -16,7 +17,9 @@ interface Parts {
 }
 
 /** Who is signed in on this device, and what is wiped when that ends. */
-export function createSession({ store, backend }: Core, { server, copyKeeper, queue, offlinePin }: Parts) {
+export function createSession(core: Core, { server, copyKeeper, queue, offlinePin }: Parts) {
+  const { store, backend, platform } = core;
+  const note = signInNoteIn(platform.storage);
   // A transfer or a closing ends this device's own record before it answers. News of that waits its turn.
   const next = inTurn();
   let announcedUid: string | null = null;
@@ -41,7 +44,7 @@ export function createSession({ store, backend }: Core, { server, copyKeeper, qu
     announcedUid = null;
     const to = await backend();
     // Side by side: storage that hangs or fails must not leave the device signed in, nor the reverse.
-    await Promise.allSettled([wipe('signedOut', because), to.signOut()]);
+    await Promise.allSettled([wipe('signedOut', because), to.signOut(), note.erase()]);
   }
 
   /** Reading the device's id may need a fresh token, so this is tried again when the network returns. */
@@ -57,6 +60,7 @@ export function createSession({ store, backend }: Core, { server, copyKeeper, qu
     if (uid !== announcedUid || (identity && isSameSignIn)) return;
     if (!isSameSignIn) await wipe('signedIn');
     store.setState({ identity: { uid, deviceId } });
+    await note.write();
   }
 
   async function onUser() {
@@ -76,7 +80,7 @@ export function createSession({ store, backend }: Core, { server, copyKeeper, qu
       // A browser that cannot download the backend cannot drop its sign-in either.
       if (!(await backend().catch(() => null))) return OFFLINE;
       const outcome = await ask();
-      if (!outcome.ok && outcome.refused.reason !== 'deviceEnded') return outcome;
+      if (!outcome.ok) return outcome;
       await end(null);
       await queue.erase();
       return DONE;

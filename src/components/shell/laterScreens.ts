@@ -10,7 +10,6 @@ export { RedeemScreen } from '@/components/account/RedeemScreen';
 export { TransferScreen } from '@/components/account/TransferScreen';
 export { ApprovalsScreen } from '@/components/approvals/ApprovalsScreen';
 export { CodeScreen } from '@/components/auth/CodeScreen';
-export { WelcomeScreen } from '@/components/auth/WelcomeScreen';
 export { ChildEditorScreen } from '@/components/children/ChildEditorScreen';
 export { DashboardScreen } from '@/components/dashboard/DashboardScreen';
 export { DaysOffScreen } from '@/components/daysOff/DaysOffScreen';
