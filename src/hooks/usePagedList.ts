@@ -39,12 +39,20 @@ export function usePagedList<C extends CollectionName>(query: Query<C>, laterLim
     if (isBehind) void refetch();
   }, [isBehind, newest, refetch]);
 
+  // A list asks once for each end it reaches, perhaps while offline or refreshing.
+  const last = data?.pages.at(-1)?.at(-1)?.id;
+  const [wantedAfter, setWantedAfter] = useState<string>();
+  const isDue = wantedAfter === last && canFetch && hasNextPage && !isFetching && !isError;
+  useEffect(() => {
+    if (isDue) void fetchNextPage();
+  }, [isDue, last, fetchNextPage]);
+
   return {
     /** Undefined until the first page has come. */
     rows: data?.pages.flatMap((page) => page),
     failed: isError,
     hasMore: hasNextPage,
-    loadMore: () => void (canFetch && hasNextPage && !isFetching && fetchNextPage()),
+    loadMore: () => setWantedAfter(last),
     retry: () => void refetch(),
   };
 }

@@ -75,7 +75,8 @@ export function createClient({ loadBackend, pushNotifier }: Services, platform: 
     async open() {
       const copy = await copyKeeper.read();
       if (!copy) {
-        const isVisitor = await signInNoteIn(platform.storage).isAbsent();
+        // Not on a phone, where a sign-in can outlive the note and Firebase is no download.
+        const isVisitor = !platform.vault && (await signInNoteIn(platform.storage).isAbsent());
         return store.setState({ session: isVisitor ? 'signedOut' : 'unknown' });
       }
       store.setState({ copy, now: platform.now() + copy.clockOffset });

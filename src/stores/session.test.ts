@@ -65,7 +65,7 @@ test.each(['closeAccount', 'leaveFamily'])(
   },
 );
 
-test('without a copy, only a device that was signed in waits for Firebase', async () => {
+test('without a copy, only a browser that was signed in waits for Firebase', async () => {
   const { device, disk, clock } = await openInMemory();
   const phaseWithoutFirebase = async () =>
     selectPhase((await device.relaunch({ adapt: () => new Promise(() => {}) })).state());
@@ -76,7 +76,7 @@ test('without a copy, only a device that was signed in waits for Firebase', asyn
   disk.values.clear();
   expect(await phaseWithoutFirebase()).toBe('signedOut');
 
-  // As after reinstalling on iOS, where the keychain outlives the app.
+  // Firebase still has the last word.
   const app = await device.relaunch();
   await clock.pass(10_000);
   expect(app.isReady()).toBe(true);

@@ -34,3 +34,19 @@ test('A long list draws no more rows under another screen, and keeps its place',
   await button(page, 'Save task').click();
   await expect(card(page, 'Last job')).toBeInViewport();
 });
+
+test('A list whose end was reached offline goes on when the connection is back', async ({ page }) => {
+  const home = await createHousehold();
+  const mia = await home.addChild('Mia');
+  for (let points = 1; points <= 26; points++) await home.givePoints(mia, points);
+  await signIn(page, home.email);
+  await openParent(page);
+  await openTab(page, 'History');
+  await expect(page.getByText('+26', { exact: true })).toBeVisible();
+
+  await page.context().setOffline(true);
+  await expect(page.getByText('Offline', { exact: true })).toBeVisible();
+  await scrollTo(page, page.getByText('+2', { exact: true }));
+  await page.context().setOffline(false);
+  await expect(page.getByText('+1', { exact: true })).toBeVisible();
+});

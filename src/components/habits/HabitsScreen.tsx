@@ -21,6 +21,8 @@ export function HabitsScreen() {
   const child = useChild(childId);
   const { habits, trend } = useHabits(childId);
   if (!child) return <EditorNotice title={t('habits.screen')} failure={{ reason: 'childGone' }} />;
+  const header = <HabitsHeader child={child} />;
+  const isBlank = habits.length === 0 && trend.every(({ scheduled }) => scheduled === 0);
   return (
     <AccentProvider color={child.color}>
       <Page
@@ -30,15 +32,19 @@ export function HabitsScreen() {
             data={habits}
             renderRow={(habit) => <HabitCard habit={habit} child={child} />}
             ListHeaderComponent={
-              <Columns
-                left={<HabitsHeader child={child} />}
-                right={
-                  <>
-                    <TrendChart weeks={trend} name={child.name} />
-                    {habits.length > 0 ? <Legend /> : null}
-                  </>
-                }
-              />
+              isBlank ? (
+                header
+              ) : (
+                <Columns
+                  left={header}
+                  right={
+                    <>
+                      <TrendChart weeks={trend} name={child.name} />
+                      {habits.length > 0 ? <Legend /> : null}
+                    </>
+                  }
+                />
+              )
             }
             ListEmptyComponent={
               <EmptyState

@@ -32,7 +32,6 @@ export function PlanList<Item extends { id: string }>({
   return (
     <List
       {...list}
-      key={columns}
       numColumns={columns}
       keyExtractor={({ id }) => id}
       getItemType={(item) => (isHeading?.(item) ? 'heading' : 'row')}

@@ -53,7 +53,7 @@ export function TaskList({ padding }: ListFrame) {
           onPress={() => move(task, direction)}
         />
       ));
-    return <TaskRow task={task} right={arrows} />;
+    return <TaskRow task={task} brief={reordering} right={arrows} />;
   }
 
   const tools = (

@@ -9,8 +9,16 @@ import type { Task } from '@domain/model/tasks';
 
 export const openTask = ({ id }: Task) => router.push(`/parent/tasks/${id}`);
 
+interface Props {
+  task: Task;
+  /** Says only what tells it from its neighbours, to leave room for buttons. */
+  brief?: boolean;
+  right?: ReactNode;
+  children?: ReactNode;
+}
+
 /** A task of one child wears that child's colour. */
-export function TaskRow({ task, ...slots }: { task: Task; right?: ReactNode; children?: ReactNode }) {
+export function TaskRow({ task, brief, ...slots }: Props) {
   const words = usePlanWords();
   const owner = useChild(task.childIds.length === 1 ? task.childIds[0] : null);
   return (
@@ -19,8 +27,8 @@ export function TaskRow({ task, ...slots }: { task: Task; right?: ReactNode; chi
         {...slots}
         picture={task.icon}
         title={task.title}
-        points={task.points}
-        detail={words.task(task)}
+        points={brief ? undefined : task.points}
+        detail={brief ? words.taskInBrief(task) : words.task(task)}
         onPress={() => openTask(task)}
       />
     </AccentProvider>

@@ -25,7 +25,8 @@ export function usePlanWords() {
   function rhythm({ repeat, date, interval, weekdays, monthDay }: TaskFields) {
     if (repeat === 'once') return t('plan.when.once', { date: day(date ?? today) });
     if (repeat === 'monthly') return t('plan.when.monthly', { day: monthDay });
-    if (repeat === 'daily') return t('plan.when.daily', { count: interval });
+    const isWholeWeek = weekdays.length === 7 && interval === 1;
+    if (repeat === 'daily' || isWholeWeek) return t('plan.when.daily', { count: interval });
     const days = [...weekdays]
       .sort((a, b) => placeInWeek(a, weekStart) - placeInWeek(b, weekStart))
       .map((weekday) => format.weekday(weekday, weekdays.length > 1 ? 'short' : 'long'));
@@ -37,12 +38,14 @@ export function usePlanWords() {
     });
   }
 
+  const due = ({ dueTime }: TaskFields) => dueTime && t('plan.when.by', { time: format.time(dueTime) });
+
   const when = (task: TaskFields) =>
     joined(
       rhythm(task),
       task.repeat !== 'once' && task.startDate > today && t('plan.when.from', { date: day(task.startDate) }),
       task.endDate && t('plan.when.until', { date: day(task.endDate) }),
-      task.dueTime && t('plan.when.by', { time: format.time(task.dueTime) }),
+      due(task),
     );
 
   const who = ({ childIds, sharing }: TaskFields) =>
@@ -55,6 +58,7 @@ export function usePlanWords() {
     day,
     when,
     task: (task: TaskFields) => joined(who(task), when(task)),
+    taskInBrief: (task: TaskFields) => joined(names(task.childIds), due(task)),
     reward: ({ childIds, limit }: Reward) =>
       joined(
         childIds ? names(childIds) : t('plan.rewards.everyone'),

@@ -17,6 +17,8 @@ function Cell({ index, onLayout, ...view }: ComponentProps<typeof View> & { inde
 export function List<Item>(props: FlashListProps<Item>) {
   return (
     <FlashList
+      // Rows would keep the height of the neighbour that they had before a tablet was turned.
+      key={props.numColumns}
       drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={FREE_POSITION}
       CellRendererComponent={Cell}

@@ -16,4 +16,4 @@ export function RowWords({ label, detail, color }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ words: { flex: 1, gap: 1 } });
+const styles = StyleSheet.create({ words: { flex: 1, gap: 1, paddingVertical: 3 } });
