@@ -1,7 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { onCall, type CallableRequest } from 'firebase-functions/https';
+import { onCall, onRequest, type CallableRequest, type HttpsFunction } from 'firebase-functions/https';
 import type { GlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
 
@@ -26,6 +26,9 @@ const networkAddress = ({ rawRequest }: CallableRequest) =>
     .replace(/^.*,/, '')
     .trim();
 
+/** In seconds: the longest that Chromium allows. */
+const PREFLIGHT_LASTS = 7200;
+
 export function createEndpoints({ mailer, hashKey, clock, options }: Parts) {
   const app = initializeApp();
   const backend = () => ({ db: getFirestore(app), auth: getAuth(app), hashKey: hashKey() });
@@ -38,9 +41,16 @@ export function createEndpoints({ mailer, hashKey, clock, options }: Parts) {
       ),
     );
 
+  /** A bare callable makes a browser ask leave before every call, which costs a round trip. */
+  const withLastingPreflight = (serve: HttpsFunction) =>
+    onRequest({ ...options, cors: false }, (request, response) => {
+      response.set('Access-Control-Max-Age', String(PREFLIGHT_LASTS));
+      return serve(request, response);
+    });
+
   return {
     visitor: callable((access) => access === 'visitor'),
-    household: callable((access) => access !== 'visitor'),
+    household: withLastingPreflight(callable((access) => access !== 'visitor')),
     sweep: onSchedule({ ...options, schedule: 'every day 03:00', timeoutSeconds: 1800 }, () =>
       finishAllClosings(backend()),
     ),

@@ -34,7 +34,7 @@ test('the functions load outside the checkout with only their own dependencies',
 
   expect(JSON.parse(printed)).toEqual({
     visitor: expect.objectContaining({ callableTrigger: {} }),
-    household: expect.objectContaining({ callableTrigger: {} }),
+    household: expect.objectContaining({ httpsTrigger: {} }),
     sweep: expect.objectContaining({ scheduleTrigger: expect.anything() }),
   });
 });
