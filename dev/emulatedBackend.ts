@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFirestoreEmulator as connectLiteEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { Platform } from 'react-native';
 import { connectFirebase } from '@/services/firebase/connect';
@@ -19,9 +20,10 @@ export function connectEmulators() {
 
   return connectFirebase(
     settings,
-    ({ auth, firestore, functions }) => {
+    ({ auth, firestore, firestoreLite, functions }) => {
       connectAuthEmulator(auth, authUrl, { disableWarnings: true });
       connectFirestoreEmulator(firestore, host, PORTS.firestore);
+      connectLiteEmulator(firestoreLite, host, PORTS.firestore);
       connectFunctionsEmulator(functions, host, PORTS.functions);
     },
     `${authUrl}/securetoken.googleapis.com/v1/token`,

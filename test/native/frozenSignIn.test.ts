@@ -7,6 +7,7 @@ import { DAY } from '@domain/days';
 
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => jest.requireActual('./support/keychain').keychain);
 jest.mock('firebase/firestore', () => ({ getFirestore() {}, setLogLevel() {} }));
+jest.mock('firebase/firestore/lite', () => ({ getFirestore() {}, setLogLevel() {} }));
 
 afterEach(() => Promise.all(getApps().map(deleteApp)));
 

@@ -5,6 +5,7 @@ import { connectFirebase } from '@/services/firebase/connect';
 
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => jest.requireActual('./support/keychain').keychain);
 jest.mock('firebase/firestore', () => ({ getFirestore() {}, setLogLevel() {} }));
+jest.mock('firebase/firestore/lite', () => ({ getFirestore() {}, setLogLevel() {} }));
 
 const UID = randomUUID();
 const DEVICE = randomUUID();

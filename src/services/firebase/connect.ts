@@ -1,12 +1,14 @@
 import { deleteApp, initializeApp } from 'firebase/app';
 import { initializeAuth, type Auth } from 'firebase/auth';
 import { getFirestore, setLogLevel, type Firestore } from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
 import { getFunctions, httpsCallable, type Functions } from 'firebase/functions';
 
 import type { FirebaseSettings } from '@/config/settings';
 import type { AccessOf, CommandName, Envelope, Reply } from '@domain/commands/catalog';
 
 import type { Backend } from '../backend';
+import { isBulk, readInBulk } from './bulkReads';
 import { firestoreDocuments } from './documents';
 import { firebaseIdentity } from './identity';
 import { keptSignIn } from './keptSignIn';
@@ -14,6 +16,7 @@ import { keptSignIn } from './keptSignIn';
 export interface FirebaseSdk {
   auth: Auth;
   firestore: Firestore;
+  firestoreLite: lite.Firestore;
   functions: Functions;
 }
 
@@ -32,14 +35,22 @@ export function connectFirebase(
   function open() {
     const app = initializeApp(options);
     const auth = initializeAuth(app, { persistence: keptSignIn.persistence });
-    const opened = { app, auth, firestore: getFirestore(app), functions: getFunctions(app, region) };
+    const opened = {
+      app,
+      auth,
+      firestore: getFirestore(app),
+      firestoreLite: lite.getFirestore(app),
+      functions: getFunctions(app, region),
+    };
     prepare?.(opened);
     return opened;
   }
 
   // Firestore logs being offline as an error. Here it is an ordinary state, shown on screen.
   setLogLevel('silent');
+  lite.setLogLevel('silent');
   let sdk = open();
+  const documents = firestoreDocuments(() => sdk.firestore);
 
   async function reopen() {
     await deleteApp(sdk.app);
@@ -48,7 +59,9 @@ export function connectFirebase(
 
   return {
     ...firebaseIdentity({ auth: () => sdk.auth, reopen, tokenUrl }),
-    ...firestoreDocuments(() => sdk.firestore),
+    ...documents,
+    readList: (source, after) =>
+      isBulk(source) ? readInBulk(sdk.firestoreLite, source, after) : documents.readList(source, after),
 
     async call<Name extends CommandName>(envelope: Envelope<Name>) {
       const endpoint = envelope.name in FOR_VISITORS ? 'visitor' : 'household';
