@@ -46,7 +46,7 @@ export function watchForLapses(documents, db) {
         listener.timesBehind = isDeepStrictEqual(listener.heard, stored) ? 0 : listener.timesBehind + 1;
       }
       if (![...listeners].some(({ timesBehind }) => timesBehind > 1)) return;
-      console.log('The emulator left a listener behind, so its connection is restarted.');
+      console.log('A listener is 20 seconds behind the emulator, so its connection is restarted.');
       await documents.reconnect();
     },
   };
