@@ -9,13 +9,11 @@ export type Finding = (typeof WEEKDAYS)[number] | 'improving' | 'slipping';
 const WEAK_DAY = { weeks: 8, counted: 4, missed: 3, percent: 50, gap: 35 };
 const TURN = { weeks: 2, counted: 5, gap: 30 };
 
-function isWeakDay(days: HabitDay[], weekday: number) {
-  const isOnIt = ({ day }: HabitDay) => weekdayOf(day) === weekday;
-  const onIt = days.filter(isOnIt);
+function isWeakDay(days: HabitDay[], onIt: HabitDay[]) {
   const own = tally(onIt);
   if (own.counted < WEAK_DAY.counted || own.missed < WEAK_DAY.missed) return false;
 
-  const others = tally(days.filter((day) => !isOnIt(day)));
+  const others = tally(days.filter((day) => !onIt.includes(day)));
   const isMended = tally(onIt.slice(-WEAK_DAY.missed)).missed === 0;
   return (
     !isMended &&
@@ -23,6 +21,12 @@ function isWeakDay(days: HabitDay[], weekday: number) {
     others.counted >= WEAK_DAY.counted &&
     others.percent - own.percent >= WEAK_DAY.gap
   );
+}
+
+function weakDays(days: HabitDay[]) {
+  const weekdays = days.map(({ day }) => weekdayOf(day));
+  const on = (weekday: number) => days.filter((_, index) => weekdays[index] === weekday);
+  return WEEKDAYS.filter((_, weekday) => isWeakDay(days, on(weekday)));
 }
 
 function recentTurn(days: HabitDay[]): Finding[] {
@@ -35,6 +39,6 @@ function recentTurn(days: HabitDay[]): Finding[] {
 
 /** What the days show beyond chance: weekdays that are often missed, and a recent turn. */
 export const findingsOf = (days: HabitDay[]): Finding[] => [
-  ...WEEKDAYS.filter((_, weekday) => isWeakDay(lastWeeks(days, WEAK_DAY.weeks), weekday)),
+  ...weakDays(lastWeeks(days, WEAK_DAY.weeks)),
   ...recentTurn(days),
 ];

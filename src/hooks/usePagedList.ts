@@ -33,7 +33,8 @@ export function usePagedList<C extends CollectionName>(query: Query<C>, laterLim
     cache,
   );
 
-  const newest = useLiveList({ ...query, limit: 1 });
+  // Not before the first page: the SDK sends one request at a time, so that would wait a round trip.
+  const newest = useLiveList(data ? { ...query, limit: 1 } : null);
   const isBehind = Boolean(newest && data && newest[0]?.id !== data.pages[0]?.[0]?.id);
   useEffect(() => {
     if (isBehind) void refetch();

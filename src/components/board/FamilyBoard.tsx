@@ -6,7 +6,7 @@ import { FinchMark } from '@/components/shared/ui/FinchMark';
 import { Page } from '@/components/shared/ui/Page';
 import { Row } from '@/components/shared/ui/Row';
 import { QueueNotices } from '@/components/today/QueueNotices';
-import { useScreenfuls } from '@/hooks/today/useScreenfuls';
+import { useScreenfuls } from '@/hooks/useScreenfuls';
 import { space } from '@/theme';
 import type { Child } from '@domain/model/family';
 

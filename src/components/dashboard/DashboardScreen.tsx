@@ -13,7 +13,7 @@ import { Page } from '@/components/shared/ui/Page';
 import { SectionTitle } from '@/components/shared/ui/SectionTitle';
 import { usePointsForm } from '@/hooks/praise/usePointsForm';
 import { usePraiseForm } from '@/hooks/praise/usePraiseForm';
-import { useScreenfuls } from '@/hooks/today/useScreenfuls';
+import { useScreenfuls } from '@/hooks/useScreenfuls';
 import { useChildren } from '@/hooks/useFamily';
 
 import { ChildWeek } from './ChildWeek';

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -24,7 +25,7 @@ const TONES: Record<HabitReport['standing'], Tone> = {
 
 const ICONS: Partial<Record<Finding, IconName>> = { improving: 'trending-up', slipping: 'trending-down' };
 
-export function HabitCard({ habit, child }: { habit: HabitReport; child: Child }) {
+export const HabitCard = memo(function HabitCard({ habit, child }: { habit: HabitReport; child: Child }) {
   const { t } = useTranslation();
   const { task, recent, standing, steady, graduated } = habit;
   const rate = recent.counted > 0 ? t('habits.rate', recent) : t('habits.nothingCounted');
@@ -48,12 +49,9 @@ export function HabitCard({ habit, child }: { habit: HabitReport; child: Child }
           </Text>
         </Row>
       ))}
-      {/* Keyed, because the list reuses this card for other tasks. */}
-      {steady || graduated ? (
-        <Graduation key={`${task.id} ${child.id}`} task={task} child={child} graduated={graduated} />
-      ) : null}
+      {steady || graduated ? <Graduation task={task} child={child} graduated={graduated} /> : null}
     </ItemRow>
   );
-}
+});
 
 const styles = StyleSheet.create({ finding: { flex: 1 } });

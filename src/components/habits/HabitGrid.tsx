@@ -6,10 +6,9 @@ import { useFormat } from '@/i18n/useFormat';
 import { weekdayOf } from '@domain/days';
 import { countOf, type HabitDay } from '@domain/habitDays';
 
-import { DayMark } from './DayMark';
+import { DayMarks } from './DayMarks';
 
 const DAYS_IN_ROW = 14;
-const DAY_WIDTH = '6%';
 
 /** Two weeks to a row, so that a column is one weekday. Today is the last square. */
 export function HabitGrid({ days }: { days: HabitDay[] }) {
@@ -31,13 +30,7 @@ export function HabitGrid({ days }: { days: HabitDay[] }) {
           </Text>
         ))}
       </View>
-      {[upper, days.slice(DAYS_IN_ROW)].map((row, index) => (
-        <View key={index} style={styles.row}>
-          {row.map(({ day, outcome }) => (
-            <DayMark key={day} outcome={outcome} width={DAY_WIDTH} />
-          ))}
-        </View>
-      ))}
+      <DayMarks outcomes={days.map(({ outcome }) => outcome)} columns={DAYS_IN_ROW} width="100%" />
     </View>
   );
 }
@@ -45,5 +38,5 @@ export function HabitGrid({ days }: { days: HabitDay[] }) {
 const styles = StyleSheet.create({
   grid: { gap: 4 },
   row: { flexDirection: 'row', justifyContent: 'space-between' },
-  cell: { width: DAY_WIDTH },
+  cell: { width: '6%' },
 });

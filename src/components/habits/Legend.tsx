@@ -5,7 +5,7 @@ import { Row } from '@/components/shared/ui/Row';
 import { Text } from '@/components/shared/ui/Text';
 import { space } from '@/theme';
 
-import { DayMark } from './DayMark';
+import { DayMarks } from './DayMarks';
 
 const OUTCOMES = ['done', 'missed', 'pending', 'excused', 'free'] as const;
 
@@ -16,7 +16,7 @@ export function Legend() {
     <View aria-hidden style={styles.legend}>
       {OUTCOMES.map((outcome) => (
         <Row key={outcome} gap="xs">
-          <DayMark outcome={outcome} width={16} />
+          <DayMarks outcomes={[outcome]} columns={1} width={16} />
           <Text variant="caption">{t(`habits.outcomes.${outcome}`)}</Text>
         </Row>
       ))}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -10,7 +11,7 @@ import { dayOfMonth, type Day } from '@domain/days';
 type Props = { day: Day; today: Day; busy: boolean; chosen: boolean; onChoose: (day: Day) => void };
 
 /** A plain Pressable: a month of springing buttons would be slow to turn. */
-export function DayButton({ day, today, busy, chosen, onChoose }: Props) {
+export const DayButton = memo(function DayButton({ day, today, busy, chosen, onChoose }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
@@ -48,7 +49,7 @@ export function DayButton({ day, today, busy, chosen, onChoose }: Props) {
       )}
     </Pressable>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   day: {

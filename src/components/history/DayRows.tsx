@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChildChoice } from '@/components/family/ChildChoice';
 import { EmptyState } from '@/components/shared/ui/EmptyState';
-import { useScreenfuls } from '@/hooks/today/useScreenfuls';
+import { useScreenfuls } from '@/hooks/useScreenfuls';
 import { useChild } from '@/hooks/useFamily';
 import type { DayLine } from '@domain/dayLines';
 import type { Occurrence } from '@domain/model/tasks';

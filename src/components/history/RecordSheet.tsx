@@ -7,7 +7,7 @@ import { ItemRow } from '@/components/shared/ui/ItemRow';
 import { Sheet } from '@/components/shared/ui/Sheet';
 import { Text } from '@/components/shared/ui/Text';
 import { useCorrections } from '@/hooks/history/useCorrections';
-import { useScreenfuls } from '@/hooks/today/useScreenfuls';
+import { useScreenfuls } from '@/hooks/useScreenfuls';
 import { useChildren } from '@/hooks/useFamily';
 import type { Occurrence } from '@domain/model/tasks';
 

@@ -5,19 +5,23 @@ import { EmptyState } from '@/components/shared/ui/EmptyState';
 import { ErrorState } from '@/components/shared/ui/ErrorState';
 import { Grid } from '@/components/shared/ui/Grid';
 import { Skeleton } from '@/components/shared/ui/Skeleton';
-import { useScreenfuls } from '@/hooks/today/useScreenfuls';
+import { useScreenfuls } from '@/hooks/useScreenfuls';
 import { useClientState } from '@/hooks/useClient';
 import { usePagedList } from '@/hooks/usePagedList';
 import { queries } from '@/stores/queries';
 
 import { Keepsake } from './Keepsake';
 
-const PAGE_SIZE = 20;
+const FIRST_PAGE = 10;
+const LATER_PAGES = 20;
 
 export function Keepsakes({ childId }: { childId: string }) {
   const { t } = useTranslation();
   const offline = useClientState((state) => state.offline);
-  const { rows, failed, hasMore, loadMore, retry } = usePagedList(queries.keepsakes(childId, PAGE_SIZE));
+  const { rows, failed, hasMore, loadMore, retry } = usePagedList(
+    queries.keepsakes(childId, FIRST_PAGE),
+    LATER_PAGES,
+  );
   const drawn = useScreenfuls(rows ?? []);
 
   if (!rows) {

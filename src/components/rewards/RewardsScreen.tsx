@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/shared/ui/EmptyState';
 import { HeaderCard } from '@/components/shared/ui/HeaderCard';
 import { Page } from '@/components/shared/ui/Page';
 import { useRequests } from '@/hooks/rewards/useRequests';
-import { useScreenfuls } from '@/hooks/today/useScreenfuls';
+import { useScreenfuls } from '@/hooks/useScreenfuls';
 import { useShownChild } from '@/hooks/today/useShownChild';
 import { useRewards } from '@/hooks/useFamily';
 import { useTapGuard } from '@/hooks/useTapGuard';

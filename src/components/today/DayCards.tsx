@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CardSection } from '@/components/family/CardSection';
 import { EmptyState } from '@/components/shared/ui/EmptyState';
 import { useDayCards } from '@/hooks/today/useDayCards';
-import { useScreenfuls } from '@/hooks/today/useScreenfuls';
+import { useScreenfuls } from '@/hooks/useScreenfuls';
 import { progressOf } from '@domain/dayCards';
 import { DAY_PARTS } from '@domain/model/tasks';
 

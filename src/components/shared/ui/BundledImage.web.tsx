@@ -8,6 +8,7 @@ const addressOf = weakMapMemoize((file: number) => Asset.fromModule(file).uri);
 export function BundledImage({ file, side, label = '' }: BundledImageProps) {
   return (
     <img
+      loading="lazy"
       src={addressOf(file)}
       alt={label}
       width={side}

@@ -1,9 +1,10 @@
 import { PICTURE_GROUPS, type PictureGroup, type PictureId } from '@domain/pictures';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
+import { useScreenfuls } from '@/hooks/useScreenfuls';
 import { makeStyles } from '@/hooks/useTheme';
-import { radius } from '@/theme';
+import { radius, space } from '@/theme';
 import { Icon } from './Icon';
 import { Picture } from './Picture';
 import { PictureChoices } from './PictureChoices';
@@ -26,9 +27,6 @@ export function PicturePicker({ value, onChange, first = 'chores', frame = 'tile
   const { t } = useTranslation();
   const styles = useStyles();
   const [open, setOpen] = useState(false);
-  // The sheet opens at once with a screenful; the groups below follow.
-  const settled = useDeferredValue(open);
-  const groups = [first, ...GROUPS.filter((group) => group !== first)].slice(0, settled ? undefined : 3);
 
   function choose(id: PictureId) {
     setOpen(false);
@@ -51,17 +49,28 @@ export function PicturePicker({ value, onChange, first = 'chores', frame = 'tile
         </View>
       </Tappable>
       <Sheet open={open} onClose={() => setOpen(false)} title={t('common.chooseIcon')}>
-        {groups.map((group) => (
-          <PictureChoices
-            key={group}
-            label={t(`pictures.groups.${group}`)}
-            options={PICTURE_GROUPS[group]}
-            value={value}
-            onChange={choose}
-          />
-        ))}
+        <Groups first={first} value={value} onChange={choose} />
       </Sheet>
     </>
+  );
+}
+
+function Groups({ first, ...choice }: Pick<Props, 'value' | 'onChange'> & { first: PictureGroup }) {
+  const { t } = useTranslation();
+  const groups = useScreenfuls([first, ...GROUPS.filter((group) => group !== first)], 2);
+  // The sheet has its full height from the start.
+  const minHeight = useWindowDimensions().height;
+  return (
+    <View style={{ gap: space.md, minHeight }}>
+      {groups.map((group) => (
+        <PictureChoices
+          key={group}
+          label={t(`pictures.groups.${group}`)}
+          options={PICTURE_GROUPS[group]}
+          {...choice}
+        />
+      ))}
+    </View>
   );
 }
 

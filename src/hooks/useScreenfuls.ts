@@ -1,6 +1,6 @@
 import { startTransition, useEffect, useState } from 'react';
 
-const CARDS_IN_VIEW = 6;
+const CARDS_IN_VIEW = 5;
 
 /** The first screenful at once, then the others one by one, in renders that give way to taps. */
 export function useScreenfuls<Item>(items: Item[], screenful = CARDS_IN_VIEW) {
