@@ -46,7 +46,7 @@ export function Keepsakes({ childId }: { childId: string }) {
           icon="chevron-down"
           label={t('proud.more')}
           disabled={offline}
-          onPress={loadMore}
+          onPress={failed ? retry : loadMore}
         />
       ) : null}
     </>
