@@ -84,7 +84,8 @@ test('Fortnight: two parents, three children and three devices end on the balanc
   newDevice,
   clock,
 }) => {
-  test.slow();
+  // It takes four minutes on two slow cores.
+  test.setTimeout(600_000);
   const { home, date, goTo } = await householdOnMondayThe4th(clock);
   for (const name of ['Mia', 'Sam']) await home.addChild(name);
   const [parent, sams] = [await newDevice(), await newDevice()];

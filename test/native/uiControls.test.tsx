@@ -114,7 +114,7 @@ test('more options open when a field inside has an error', async () => {
 test('a picture of the last group is chosen by its spoken name', async () => {
   await show(<PicturePicker value="bed" onChange={onChange} />);
   press('button', 'Icon: Bed');
-  fireEvent.press(screen.getByLabelText('Waving hand'));
+  fireEvent.press(await screen.findByLabelText('Waving hand'));
   expect(onChange).toHaveBeenCalledWith('wave');
   expect(screen.queryByText('Choose an icon')).toBeNull();
 });
