@@ -18,14 +18,13 @@ export function connectEmulators() {
   const authUrl = `http://${host}:${PORTS.auth}`;
   const settings = { apiKey: 'emulated', appId: 'emulated', projectId: PROJECT_ID, region: REGION };
 
-  return connectFirebase(
-    settings,
-    ({ auth, firestore, firestoreLite, functions }) => {
+  return connectFirebase(settings, {
+    prepare({ auth, firestore, functions }) {
       connectAuthEmulator(auth, authUrl, { disableWarnings: true });
       connectFirestoreEmulator(firestore, host, PORTS.firestore);
-      connectLiteEmulator(firestoreLite, host, PORTS.firestore);
       connectFunctionsEmulator(functions, host, PORTS.functions);
     },
-    `${authUrl}/securetoken.googleapis.com/v1/token`,
-  );
+    prepareLite: (firestore) => connectLiteEmulator(firestore, host, PORTS.firestore),
+    tokenUrl: `${authUrl}/securetoken.googleapis.com/v1/token`,
+  });
 }

@@ -1,18 +1,19 @@
+import type { FirebaseApp } from 'firebase/app';
 import * as lite from 'firebase/firestore/lite';
 
-import type { Source } from '../backend';
+import type { Backend, Source } from '../backend';
 import { toQuery } from './toQuery';
 
-/** Past this many rows, the full SDK takes longer to sort them into its cache than a request of their own takes. */
-const BULK = 100;
+export type PrepareLite = (firestore: lite.Firestore) => void;
 
-export const isBulk = ({ limit = 0 }: Source) => limit > BULK;
+/** Reads with the lite SDK, which makes a plain request and keeps no cache. */
+export function openBulkReads(app: FirebaseApp, prepare?: PrepareLite): Backend['readList'] {
+  lite.setLogLevel('silent');
+  const firestore = lite.getFirestore(app);
+  prepare?.(firestore);
 
-export async function readInBulk<Doc extends { id: string }>(
-  firestore: lite.Firestore,
-  source: Source,
-  after?: Doc,
-) {
-  const { docs } = await lite.getDocs(toQuery(lite, firestore, source, after));
-  return docs.map((entry) => entry.data() as Doc);
+  return async <Doc extends { id: string }>(source: Source, after?: Doc) => {
+    const { docs } = await lite.getDocs(toQuery(lite, firestore, source, after));
+    return docs.map((entry) => entry.data() as Doc);
+  };
 }

@@ -1,14 +1,13 @@
 import { deleteApp, initializeApp } from 'firebase/app';
 import { initializeAuth, type Auth } from 'firebase/auth';
 import { getFirestore, setLogLevel, type Firestore } from 'firebase/firestore';
-import * as lite from 'firebase/firestore/lite';
 import { getFunctions, httpsCallable, type Functions } from 'firebase/functions';
 
 import type { FirebaseSettings } from '@/config/settings';
 import type { AccessOf, CommandName, Envelope, Reply } from '@domain/commands/catalog';
 
 import type { Backend } from '../backend';
-import { isBulk, readInBulk } from './bulkReads';
+import { openBulkReads, type PrepareLite } from './bulkReads';
 import { firestoreDocuments } from './documents';
 import { firebaseIdentity } from './identity';
 import { keptSignIn } from './keptSignIn';
@@ -16,7 +15,6 @@ import { keptSignIn } from './keptSignIn';
 export interface FirebaseSdk {
   auth: Auth;
   firestore: Firestore;
-  firestoreLite: lite.Firestore;
   functions: Functions;
 }
 
@@ -26,42 +24,49 @@ const FOR_VISITORS: { [Name in CommandName as AccessOf<Name> extends 'visitor' ?
   verifyCode: true,
 };
 
-/** `prepare` and `tokenUrl` let an entry point aim the SDK at other servers. */
+/** Past this many rows, the full SDK spends most of a read on sorting them into its cache. */
+const BULK = 100;
+
+/** Lets an entry point aim the SDK at other servers. */
+interface Aim {
+  prepare?: (sdk: FirebaseSdk) => void;
+  prepareLite?: PrepareLite;
+  tokenUrl?: string;
+}
+
 export function connectFirebase(
   { region, ...options }: FirebaseSettings,
-  prepare?: (sdk: FirebaseSdk) => void,
-  tokenUrl = 'https://securetoken.googleapis.com/v1/token',
+  { prepare, prepareLite, tokenUrl = 'https://securetoken.googleapis.com/v1/token' }: Aim = {},
 ): Backend {
   function open() {
     const app = initializeApp(options);
     const auth = initializeAuth(app, { persistence: keptSignIn.persistence });
-    const opened = {
-      app,
-      auth,
-      firestore: getFirestore(app),
-      firestoreLite: lite.getFirestore(app),
-      functions: getFunctions(app, region),
-    };
+    const opened = { app, auth, firestore: getFirestore(app), functions: getFunctions(app, region) };
     prepare?.(opened);
     return opened;
   }
 
   // Firestore logs being offline as an error. Here it is an ordinary state, shown on screen.
   setLogLevel('silent');
-  lite.setLogLevel('silent');
   let sdk = open();
+  let readInBulk: Backend['readList'] | undefined;
   const documents = firestoreDocuments(() => sdk.firestore);
 
   async function reopen() {
     await deleteApp(sdk.app);
     sdk = open();
+    readInBulk = undefined;
   }
 
   return {
     ...firebaseIdentity({ auth: () => sdk.auth, reopen, tokenUrl }),
     ...documents,
-    readList: (source, after) =>
-      isBulk(source) ? readInBulk(sdk.firestoreLite, source, after) : documents.readList(source, after),
+
+    readList(source, after) {
+      if ((source.limit ?? 0) <= BULK) return documents.readList(source, after);
+      readInBulk ??= openBulkReads(sdk.app, prepareLite);
+      return readInBulk(source, after);
+    },
 
     async call<Name extends CommandName>(envelope: Envelope<Name>) {
       const endpoint = envelope.name in FOR_VISITORS ? 'visitor' : 'household';
