@@ -1,6 +1,8 @@
+import { getFirestore } from 'firebase-admin/firestore';
 import { createEndpoints } from '@functions/endpoints';
 import { createSmtpMailer } from '@functions/mail/smtpMailer';
 import { CLOCK_OFFSET_HEADER, LOOPBACK, PORTS } from '../localServices';
+import { retryLostLocks } from './retryLostLocks';
 
 const mailer = createSmtpMailer({
   host: LOOPBACK,
@@ -15,3 +17,5 @@ export const { visitor, household, sweep } = createEndpoints({
   // The offset travels with each call, so tests that run side by side keep their own time.
   clock: (request) => Date.now() + (Number(request?.rawRequest.headers[CLOCK_OFFSET_HEADER]) || 0),
 });
+
+retryLostLocks(getFirestore());
