@@ -22,6 +22,13 @@ import {
 const confirm = (page, name) => button(page.getByRole('dialog').last(), name).click();
 const tick = (page, name) => page.getByRole('checkbox', { name, exact: true }).check();
 
+/** By key: yesterday's news may arrive above the cards and move them in the middle of a click. */
+async function report(page, title) {
+  const done = button(page, `Done: ${title}`);
+  await done.press('Enter');
+  await expect(done).toBeHidden();
+}
+
 async function addTask(page, { title, points, who }, more) {
   await button(page, 'New task').click();
   await field(page, 'Title').fill(title);
@@ -193,7 +200,7 @@ test('Fortnight: two parents, three children and three devices end on the balanc
 
       for (const [name, titles] of Object.entries(done)) {
         if (name !== 'Sam') await openChild(kitchen, name);
-        for (const title of titles) await button(name === 'Sam' ? sams : kitchen, `Done: ${title}`).click();
+        for (const title of titles) await report(name === 'Sam' ? sams : kitchen, title);
         if (name !== 'Sam') await leaveChild(kitchen);
       }
 
