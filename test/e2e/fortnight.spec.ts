@@ -195,19 +195,25 @@ test('Fortnight: two parents, three children and three devices end on the balanc
   for (const [day, done] of Object.entries(days)) {
     await test.step(`The ${day}th`, async () => {
       if (day !== '4') await goTo(Number(day));
+      // Closing a day restarts listeners, and the emulator may drop a report that meets one starting.
+      await home.send('sync', {});
       await tapPin(parent);
       await mornings[day]?.();
+      await openTab(parent, 'Approvals');
 
       for (const [name, titles] of Object.entries(done)) {
         if (name !== 'Sam') await openChild(kitchen, name);
-        for (const title of titles) await report(name === 'Sam' ? sams : kitchen, title);
+        for (const title of titles) {
+          await report(name === 'Sam' ? sams : kitchen, title);
+          if (title === curtains) await expect(card(kitchen, title)).toContainText('Approved');
+          else await expect(button(parent, `Approve ${title} for ${name}`)).toBeVisible();
+        }
         if (name !== 'Sam') await leaveChild(kitchen);
       }
 
       const untrusted = Object.values(done)
         .flat()
         .filter((title) => title !== curtains);
-      await openTab(parent, 'Approvals');
       await button(parent, untrusted.length > 1 ? `Approve ${untrusted.length} tasks` : /^Approve /).click();
       await expect(parent.getByText(/tasks approved|approved, \+/)).toBeVisible();
     });
